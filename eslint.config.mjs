@@ -1,0 +1,90 @@
+import eslint from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const TOOLING_IMPORTS = '^(\\.\\./)+(dev|test|bench|scripts)/';
+const FRAMEWORK_IMPORTS = '^(react|expo|zustand|@tanstack/|@react-native|heroui-native|uniwind)';
+
+/** Forbids `files` from importing the named `src/` layers or any of `extraPatterns`. */
+function restrictImports(files, forbiddenLayers, extraPatterns = []) {
+	const layerPatterns = forbiddenLayers.map((layer) => `^(@/|(\\.\\./)+)${layer}(/|$)`);
+	const patterns = [TOOLING_IMPORTS, ...layerPatterns, ...extraPatterns].map((regex) => ({
+		regex,
+		message: 'Import violates the layer order in docs/architecture.md.',
+	}));
+	const paths = [
+		{
+			name: 'lucide-react-native',
+			allowTypeImports: true,
+			message: 'The barrel adds 2.3 MB; import lucide-react-native/icons/<name>.',
+		},
+		{ name: 'date-fns', message: 'Metro does not tree-shake; import date-fns/<function>.' },
+	];
+	return {
+		files,
+		ignores: TEST_FILES,
+		rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns, paths }] },
+	};
+}
+
+const VIEW_LAYERS = ['server', 'app', 'components', 'hooks', 'stores'];
+
+export default defineConfig(
+	{
+		ignores: [
+			'**/dist/',
+			'**/.expo/',
+			'output/',
+			'**/ios/',
+			'**/android/',
+			'src/uniwind-types.d.ts',
+		],
+	},
+	eslint.configs.recommended,
+	typescript.configs.strict,
+	{
+		languageOptions: { globals: { ...globals.node, ...globals.browser } },
+		plugins: { 'react-hooks': reactHooks },
+		rules: {
+			eqeqeq: 'error',
+			'react-hooks/rules-of-hooks': 'error',
+			'react-hooks/exhaustive-deps': 'error',
+			'@typescript-eslint/consistent-type-imports': [
+				'error',
+				{ disallowTypeAnnotations: false },
+			],
+			'@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+		},
+	},
+	{ files: ['**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+	{
+		files: ['{src,common,server}/**/*.{ts,tsx}'],
+		ignores: TEST_FILES,
+		rules: {
+			'no-console': 'error',
+			'no-restricted-globals': ['error', '__DEV__'],
+			'@typescript-eslint/consistent-type-assertions': ['error', { assertionStyle: 'never' }],
+		},
+	},
+	{
+		files: TEST_FILES,
+		languageOptions: { globals: globals.jest },
+		rules: { '@typescript-eslint/no-require-imports': 'off' },
+	},
+	restrictImports(['src/**'], ['server']),
+	restrictImports(['src/components/**'], ['server', 'app']),
+	restrictImports(['src/{hooks,stores}/**'], ['server', 'app', 'components']),
+	restrictImports(['src/services/**'], VIEW_LAYERS, [
+		FRAMEWORK_IMPORTS,
+		'^@/platform/(?!.*/types$)',
+	]),
+	restrictImports(
+		['src/{db,platform,utils,types,errors,constants}/**'],
+		[...VIEW_LAYERS, 'services'],
+	),
+	restrictImports(['common/**'], ['server', 'src'], ['^@/', FRAMEWORK_IMPORTS]),
+	restrictImports(['server/**'], ['src'], ['^@/']),
+);
