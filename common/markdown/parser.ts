@@ -1,31 +1,37 @@
 import MarkdownIt, { type Token } from 'markdown-it';
 import cjkFriendly from 'markdown-it-cjk-friendly';
-import definitionList from 'markdown-it-deflist';
 import mark from 'markdown-it-mark';
-import multiMarkdownTable from 'markdown-it-multimd-table';
 
+import { addCriticMarkupRule } from './rules/critic-markup';
+import { addDashRule } from './rules/dashes';
+import { addDefinitionListRule } from './rules/definition-lists';
+import { addEmoticonRule } from './rules/emoticons';
 import { addFootnoteRules } from './rules/footnotes';
 import { addHashtagRule } from './rules/hashtags';
 import { addLinkRules } from './rules/links';
 import { addNestingLimit } from './rules/nesting-limit';
-import { addPhotoRule } from './rules/photos';
+import { addPhotoRules } from './rules/photos';
 import { addScriptRule } from './rules/scripts';
+import { addTableRule } from './rules/tables';
 import { addTaskListRule } from './rules/task-lists';
 
 function createParser(): MarkdownIt {
 	return (
 		new MarkdownIt({ breaks: true, html: false, linkify: true, typographer: true })
-			// `replacements` would rewrite "(c)" and "?????"; only smart quotes are kept.
+			// `replacements` would rewrite "(c)" and "?????".
 			.disable('replacements')
 			.use(cjkFriendly)
-			.use(definitionList)
 			.use(mark)
-			.use(multiMarkdownTable, { autolabel: false })
+			.use(addTableRule)
+			.use(addDefinitionListRule)
+			.use(addCriticMarkupRule)
+			.use(addDashRule)
+			.use(addEmoticonRule)
 			.use(addFootnoteRules)
 			.use(addHashtagRule)
 			.use(addLinkRules)
 			.use(addNestingLimit)
-			.use(addPhotoRule)
+			.use(addPhotoRules)
 			.use(addScriptRule)
 			.use(addTaskListRule)
 	);

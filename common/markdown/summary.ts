@@ -13,9 +13,7 @@ function readInlineText(children: readonly Token[], hashtags: Set<string>): stri
 	let text = '';
 	for (const child of children) {
 		if (child.type === 'hashtag') hashtags.add(child.info);
-		if (child.tag === 'br') text += '\n';
-		else if (child.type === 'photo') text += `\n${child.content}\n`;
-		else text += child.content;
+		text += child.tag === 'br' ? '\n' : child.content;
 	}
 	return text;
 }

@@ -53,9 +53,15 @@ function keepUnreferencedFootnotes(state: StateCore): void {
 	});
 }
 
+/** Links back from a note have no use on paper, in mail or in the app. */
+function removeBackLinks(state: StateCore): void {
+	state.tokens = state.tokens.filter((token) => token.type !== 'footnote_anchor');
+}
+
 /** Adds `[^label]` footnotes and MultiMarkdown's inline form, `[^The note itself]`. */
 export function addFootnoteRules(parser: MarkdownIt): void {
 	parser.use(footnote);
 	parser.inline.ruler.after('footnote_ref', 'multimarkdown_footnote', parseInlineFootnote);
 	parser.core.ruler.before('footnote_tail', 'unreferenced_footnote', keepUnreferencedFootnotes);
+	parser.core.ruler.after('footnote_tail', 'footnote_back_link', removeBackLinks);
 }

@@ -2,6 +2,8 @@ import type MarkdownIt from 'markdown-it';
 import type { StateCore } from 'markdown-it';
 
 const ALLOWED_URL = /^(?:https?:\/\/|mailto:|tel:)\S/i;
+/** A fragment or path has no target in a journal: its label is shown without a link. */
+const RELATIVE_URL = /^(?:#|\.{0,2}\/(?!\/))/;
 const WEB_PREFIX = 'www.';
 const MAX_URL_LENGTH = 2048;
 
@@ -25,9 +27,23 @@ function replaceImagesWithText(state: StateCore): void {
 	}
 }
 
+function hideRelativeLinks(state: StateCore): void {
+	for (const block of state.tokens) {
+		const hiddenStack: boolean[] = [];
+		for (const child of block.children ?? []) {
+			if (child.type === 'link_open') {
+				child.hidden = !isAllowedUrl(child.attrGet('href') ?? '');
+				hiddenStack.push(child.hidden);
+			} else if (child.type === 'link_close') {
+				child.hidden = hiddenStack.pop() ?? false;
+			}
+		}
+	}
+}
+
 /** Restricts links to http, https, mailto and tel, and turns images into text. */
 export function addLinkRules(parser: MarkdownIt): void {
-	parser.validateLink = isAllowedUrl;
+	parser.validateLink = (url) => isAllowedUrl(url) || RELATIVE_URL.test(url);
 	// Fuzzy matching would link a missing space, as in "went home.It rained".
 	parser.linkify.set({ fuzzyLink: false }).add(WEB_PREFIX, {
 		validate(text, position, linkify) {
@@ -39,4 +55,5 @@ export function addLinkRules(parser: MarkdownIt): void {
 		},
 	});
 	parser.core.ruler.before('linkify', 'image_text', replaceImagesWithText);
+	parser.core.ruler.before('linkify', 'relative_link', hideRelativeLinks);
 }
