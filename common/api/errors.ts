@@ -76,6 +76,10 @@ export class ApiError extends Error {
 	}
 }
 
+export function createApiError(detail: ErrorDetail): ApiError {
+	return new ApiError(detail.code, detail.message, detail);
+}
+
 /** Returns the parsed `input`, or throws an `invalid_request` ApiError that names the first bad field. */
 export function parseRequest<Output>(schema: z.ZodType<Output>, input: unknown): Output {
 	const result = schema.safeParse(input);

@@ -12,3 +12,6 @@ export const keyIdSchema = z
 
 /** Milliseconds since the Unix epoch. */
 export const timestampSchema = z.int().nonnegative();
+
+/** Path parameters of a route with an `:id` segment. */
+export const idParamsSchema = z.object({ id: uuidSchema });

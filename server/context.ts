@@ -1,0 +1,21 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+
+import type { ServerConfig } from './config';
+import type { PhotoStore } from './photo-store/types';
+import type { BackgroundTasks } from './services/background-tasks';
+import type { Mailer } from './services/mailer';
+import type { ChangeNotifier } from './services/sync/change-notifier';
+
+/** The dependencies of routes and services. None holds state that a second process would need. */
+export interface ServerContext {
+	readonly config: ServerConfig;
+	readonly pool: Pool;
+	readonly logger: Logger;
+	readonly mailer: Mailer;
+	readonly photoStore: PhotoStore;
+	readonly changeNotifier: ChangeNotifier;
+	readonly backgroundTasks: BackgroundTasks;
+	/** Milliseconds since the Unix epoch. */
+	readonly getTime: () => number;
+}

@@ -1,0 +1,44 @@
+import { noop } from 'es-toolkit';
+import pg from 'pg';
+import type { Pool, PoolClient } from 'pg';
+
+/** A pool, or the client of a transaction. */
+export type Queryable = Pick<Pool, 'query'>;
+
+export const CONNECTION_TIMEOUT_MS = 5000;
+
+export function createPool(databaseUrl: string, size: number): Pool {
+	const types = new pg.TypeOverrides();
+	// Timestamps in milliseconds and byte counts stay below 2^53.
+	types.setTypeParser(pg.types.builtins.INT8, Number);
+	const pool = new pg.Pool({
+		connectionString: databaseUrl,
+		connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+		keepAlive: true,
+		max: size,
+		types,
+	});
+	// A lost connection rejects its queries and is replaced. Without a listener it would also end the process.
+	pool.on('error', noop);
+	pool.on('connect', (client) => client.on('error', noop));
+	return pool;
+}
+
+export async function runTransaction<Result>(
+	pool: Pool,
+	callback: (client: PoolClient) => Promise<Result>,
+): Promise<Result> {
+	const client = await pool.connect();
+	let isBroken = false;
+	try {
+		await client.query('BEGIN');
+		const result = await callback(client);
+		await client.query('COMMIT');
+		return result;
+	} catch (error) {
+		await client.query('ROLLBACK').catch(() => (isBroken = true));
+		throw error;
+	} finally {
+		client.release(isBroken);
+	}
+}

@@ -1,0 +1,29 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import { ApiError } from '@common/api/errors';
+
+import type { ServerContext } from '../context';
+import { authenticateToken } from '../services/account/sessions';
+import type { Session } from '../services/account/sessions';
+import { isNavigation, sendWebApp } from './web-app';
+
+/** Requires a bearer token on every route of `scope`, before the body is read. */
+export function requireSession(scope: FastifyInstance, context: ServerContext): void {
+	scope.decorateRequest('session', null);
+	scope.addHook('onRequest', async (request, reply) => {
+		// A screen of the web app can have the same path as an API route.
+		if (isNavigation(request)) return sendWebApp(reply);
+		const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+		if (!token) {
+			throw new ApiError('unauthorized', 'Expected a bearer token', {
+				field: 'authorization',
+			});
+		}
+		request.setDecorator('session', await authenticateToken(context, token));
+		reply.header('cache-control', 'no-store');
+	});
+}
+
+export function getSession(request: FastifyRequest): Session {
+	return request.getDecorator<Session>('session');
+}

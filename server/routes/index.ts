@@ -1,0 +1,22 @@
+import type { FastifyInstance } from 'fastify';
+
+import type { ServerContext } from '../context';
+import { registerAccountRoutes } from './account';
+import { registerAuthRoutes } from './auth';
+import { registerEncryptionKeyRoutes } from './encryption-key';
+import { registerHealthRoutes } from './health';
+import { registerPhotoRoutes } from './photos';
+import { registerSyncRoutes } from './sync';
+
+export function registerPublicRoutes(app: FastifyInstance, context: ServerContext): void {
+	registerAuthRoutes(app, context);
+	registerHealthRoutes(app, context);
+}
+
+/** These routes require a bearer token; their handlers call `getSession(request)`. */
+export function registerSessionRoutes(app: FastifyInstance, context: ServerContext): void {
+	registerAccountRoutes(app, context);
+	registerEncryptionKeyRoutes(app, context);
+	registerPhotoRoutes(app, context);
+	registerSyncRoutes(app, context);
+}

@@ -1,0 +1,39 @@
+import type { FastifyInstance } from 'fastify';
+
+import { createApiError, parseRequest } from '@common/api/errors';
+import { MAX_PUSH_BYTES } from '@common/api/limits';
+import { idParamsSchema } from '@common/api/primitives';
+import { pullQuerySchema, pushRequestSchema, putRecordRequestSchema } from '@common/api/sync';
+
+import type { ServerContext } from '../context';
+import { getSession } from '../http/authentication';
+import { pullRecords } from '../services/sync/pull';
+import { pushRecords } from '../services/sync/push';
+
+export function registerSyncRoutes(app: FastifyInstance, context: ServerContext): void {
+	app.get('/sync', (request, reply) => {
+		const query = parseRequest(pullQuerySchema, request.query);
+		const disconnection = new AbortController();
+		reply.raw.once('close', () => {
+			if (!reply.raw.writableEnded) disconnection.abort();
+		});
+		return pullRecords(context, getSession(request), query, disconnection.signal);
+	});
+
+	app.post('/sync', { bodyLimit: MAX_PUSH_BYTES }, (request) => {
+		const body = parseRequest(pushRequestSchema, request.body);
+		const session = getSession(request);
+		return pushRecords(context, session.userId, body, session);
+	});
+
+	app.put('/entries/:id', { bodyLimit: MAX_PUSH_BYTES, compress: false }, async (request) => {
+		const { id } = parseRequest(idParamsSchema, request.params);
+		const { cursor, ...write } = parseRequest(putRecordRequestSchema, request.body);
+		const session = getSession(request);
+		const batch = { cursor, records: [{ id, ...write }] };
+		const { writeId, results } = await pushRecords(context, session.userId, batch, session);
+		const [result] = results;
+		if (result?.error) throw createApiError(result.error);
+		return { updatedAt: result?.updatedAt, writeId };
+	});
+}
