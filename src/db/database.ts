@@ -1,0 +1,73 @@
+import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import pLimit from 'p-limit';
+
+import type { SqlConnection, SqlStatement } from '@/platform/sqlite/types';
+
+import { migrateDatabase } from './migrate';
+import { createOrm, type QueryBuilder, toStatement } from './statements';
+
+const PRAGMAS = [
+	'synchronous = FULL',
+	'secure_delete = ON',
+	'temp_store = MEMORY',
+	'cache_size = -16000',
+];
+
+/** Collects statements that commit together once the `write` task has returned. */
+export interface Transaction {
+	add(statement: SqlStatement | QueryBuilder): void;
+	onCommit(callback: () => void): void;
+}
+
+export interface Database {
+	/** For reads, and for building the statements passed to `Transaction.add`. */
+	readonly orm: SqliteRemoteDatabase;
+	/**
+	 * Runs `task` alone in the write queue, so what it reads cannot change before it commits.
+	 * Its reads do not see its own statements, and it must not call `write` again.
+	 */
+	write<Result>(task: (transaction: Transaction) => Result | Promise<Result>): Promise<Result>;
+	/** Closes the connection after the queued writes. */
+	close(): Promise<void>;
+}
+
+export async function openDatabase(
+	connection: SqlConnection,
+	migrations: readonly string[],
+): Promise<Database> {
+	try {
+		await Promise.all(
+			PRAGMAS.map((pragma) => connection.query({ sql: `PRAGMA ${pragma}`, params: [] })),
+		);
+		await migrateDatabase(connection, migrations);
+	} catch (error) {
+		await connection.close();
+		throw error;
+	}
+
+	const enqueue = pLimit(1);
+	const orm = createOrm(async (sql, params, method) => {
+		if (method === 'get') throw new Error('get() is unsupported; destructure the first row');
+		return { rows: await connection.query(toStatement({ sql, params })) };
+	});
+
+	return {
+		orm,
+		write: (task) =>
+			enqueue(async () => {
+				const statements: SqlStatement[] = [];
+				const callbacks: (() => void)[] = [];
+				const result = await task({
+					add: (statement) =>
+						statements.push(
+							'toSQL' in statement ? toStatement(statement.toSQL()) : statement,
+						),
+					onCommit: (callback) => callbacks.push(callback),
+				});
+				if (statements.length > 0) await connection.executeTransaction(statements);
+				for (const callback of callbacks) callback();
+				return result;
+			}),
+		close: () => enqueue(() => connection.close()),
+	};
+}

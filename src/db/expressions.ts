@@ -1,0 +1,30 @@
+import { getTableColumns, type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { SqlStatement } from '@/platform/sqlite/types';
+
+import { compileStatement, sqlBuilder } from './statements';
+
+/** `column IN values` with one parameter, so the SQL text is the same for any number of values. */
+export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[]): SQL {
+	return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+}
+
+/** Compiles the insert of a whole row; with `conflictTarget`, it updates an existing row. */
+export function compileInsert<Table extends SQLiteTable>(
+	table: Table,
+	conflictTarget?: SQLiteColumn,
+): (row: Table['$inferSelect']) => SqlStatement {
+	const values: Record<string, Placeholder> = {};
+	const set: Record<string, SQL> = {};
+	for (const [name, column] of Object.entries(getTableColumns<SQLiteTable>(table))) {
+		values[name] = sql.placeholder(name);
+		if (column !== conflictTarget)
+			set[name] = sql`excluded.${sql.identifier(toSnakeCase(name))}`;
+	}
+	const insert = sqlBuilder.insert<SQLiteTable>(table).values(values);
+	return compileStatement(
+		conflictTarget ? insert.onConflictDoUpdate({ target: conflictTarget, set }) : insert,
+	);
+}

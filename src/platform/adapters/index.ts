@@ -1,0 +1,17 @@
+import { randomUUID } from 'expo-crypto';
+
+import { draftStore } from '../draft-store';
+import { lifecycle } from '../lifecycle';
+import { network } from '../network';
+import { secretStore } from '../secret-store';
+import { sqliteDriver } from '../sqlite';
+import type { Adapters } from './types';
+
+export const deviceAdapters: Adapters = {
+	draftStore,
+	generateId: randomUUID,
+	lifecycle,
+	network,
+	secretStore,
+	sqliteDriver,
+};

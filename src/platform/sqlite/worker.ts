@@ -1,0 +1,66 @@
+// Bundled separately by scripts/build-sqlite-worker.ts: Metro cannot bundle sqlite-wasm.
+import initializeSqlite from '@sqlite.org/sqlite-wasm';
+import { expose } from 'comlink';
+import { retry } from 'es-toolkit/function';
+
+import { createStatementCache } from './statement-cache';
+import type { SqlConnection, SqlStatement } from './types';
+
+async function openDatabase() {
+	const sqlite = await initializeSqlite();
+	// Without `preserveOnInitFailure`, a failed start deletes the pool's files, and the journal with them.
+	const poolOptions = {
+		name: 'yestern',
+		preserveOnInitFailure: true,
+		forceReinitIfPreviouslyFailed: true,
+	};
+	// After a reload, the previous page's worker releases its file handles asynchronously.
+	const pool = await retry(() => sqlite.installOpfsSAHPoolVfs(poolOptions), {
+		retries: 40,
+		delay: 100,
+	});
+	const database = new pool.OpfsSAHPoolDb('/journal.db');
+	database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL;');
+	const getStatement = createStatementCache(
+		(sql) => database.prepare(sql),
+		(statement) => statement.finalize(),
+	);
+
+	function executeStatement({ sql, params }: SqlStatement): unknown[][] {
+		const statement = getStatement(sql);
+		const rows = [];
+		try {
+			if (params.length > 0) statement.bind(params);
+			while (statement.step()) rows.push(statement.get([]));
+		} finally {
+			sqlite.capi.sqlite3_reset(statement);
+		}
+		return rows;
+	}
+
+	function executeTransaction(statements: readonly SqlStatement[]): void {
+		database.exec('BEGIN IMMEDIATE');
+		try {
+			statements.forEach(executeStatement);
+			database.exec('COMMIT');
+		} finally {
+			// SQLite has already rolled back after SQLITE_FULL and SQLITE_IOERR.
+			if (!sqlite.capi.sqlite3_get_autocommit(database)) database.exec('ROLLBACK');
+		}
+	}
+
+	function close(): void {
+		database.close();
+		pool.pauseVfs();
+	}
+
+	return { executeStatement, executeTransaction, close };
+}
+
+const openedDatabase = openDatabase();
+
+expose({
+	query: async (statement) => (await openedDatabase).executeStatement(statement),
+	executeTransaction: async (statements) => (await openedDatabase).executeTransaction(statements),
+	close: async () => (await openedDatabase).close(),
+} satisfies SqlConnection);

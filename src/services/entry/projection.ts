@@ -1,0 +1,99 @@
+import type { Transaction } from '@/db/database';
+import { compileInsert, isAnyOf } from '@/db/expressions';
+import { entries, photos } from '@/db/schema/entries';
+import type { EntryContent } from '@/types/entry';
+import type { RecordState } from '@/types/record';
+
+import type { Journal } from '../journal';
+import { isDraft, isPurged } from '../record/record-state';
+import { removeFromIndex } from '../search/indexer';
+import { readEntryContent } from './read-entry';
+import { allocateSortKeys } from './sort-key';
+
+const insertEntry = compileInsert(entries);
+const insertPhoto = compileInsert(photos);
+
+function insertRows(
+	transaction: Transaction,
+	id: string,
+	sortKey: number,
+	content: EntryContent,
+): void {
+	transaction.add(
+		insertEntry({
+			sortKey,
+			id,
+			createdAt: content.createdAt,
+			timeZone: content.timeZone,
+			localDay: content.localDay,
+			updatedAt: content.updatedAt,
+			starred: content.starred,
+			deleted: content.deleted,
+			deletedAt: content.deletedAt,
+			hasConflict: content.hasConflict,
+			source: content.source,
+			photoCount: content.photos.length,
+			coverPhotoId: content.photos[0]?.id ?? null,
+			preview: null,
+			wordCount: 0,
+			tags: [],
+			...content.context,
+		}),
+	);
+	for (const [position, photo] of content.photos.entries()) {
+		transaction.add(insertPhoto({ ...photo, entryId: id, sortKey, position }));
+	}
+}
+
+/**
+ * Replaces the rows of `entries` and `photos` for the changed records. No Markdown is parsed here:
+ * the null `preview` queues each row for the indexer.
+ */
+export async function projectEntries(
+	journal: Journal,
+	transaction: Transaction,
+	changes: readonly { readonly id: string; readonly state: RecordState }[],
+): Promise<void> {
+	if (changes.length === 0) return;
+	const { orm } = journal.database;
+	const isChanged = isAnyOf(
+		entries.id,
+		changes.map(({ id }) => id),
+	);
+	const previousRows = await orm
+		.select({
+			id: entries.id,
+			sortKey: entries.sortKey,
+			createdAt: entries.createdAt,
+			localDay: entries.localDay,
+		})
+		.from(entries)
+		.where(isChanged);
+	const contents = new Map(
+		changes
+			.filter(({ state }) => !isDraft(state) && !isPurged(state))
+			.map(({ id, state }) => [id, readEntryContent(state)]),
+	);
+
+	if (previousRows.length > 0) transaction.add(orm.delete(entries).where(isChanged));
+	const staleKeys: number[] = [];
+	for (const { id, sortKey, createdAt, localDay } of previousRows) {
+		const content = contents.get(id);
+		const isKeyValid = content?.createdAt === createdAt && content.localDay === localDay;
+		if (!isKeyValid || content.deleted) staleKeys.push(sortKey);
+		if (!isKeyValid) continue;
+		insertRows(transaction, id, sortKey, content);
+		contents.delete(id);
+	}
+
+	const positions = [...contents].map(([id, content]) => ({
+		id,
+		content,
+		createdAt: content.createdAt,
+		localDay: content.localDay,
+	}));
+	for (const [{ id, content }, sortKey] of await allocateSortKeys(journal, positions)) {
+		insertRows(transaction, id, sortKey, content);
+	}
+	removeFromIndex(transaction, staleKeys);
+}

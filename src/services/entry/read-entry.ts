@@ -1,0 +1,112 @@
+import type { ZodType } from 'zod';
+
+import type { EntryContent, EntryContext, EntryPhoto } from '@/types/entry';
+import type { FieldVersion, RecordState } from '@/types/record';
+import { summarizeMarkdown } from '@common/markdown/summary';
+import { toLocalDay } from '@common/time-zone';
+
+import { isDeleted } from '../record/record-state';
+import {
+	FIELD_SCHEMAS,
+	PHOTO_FIELD_PREFIX,
+	photoFieldSchema,
+	TAG_FIELD_PREFIX,
+} from './entry-fields';
+
+const PREVIEW_LENGTH = 240;
+
+const EMPTY_CONTEXT: EntryContext = {
+	lat: null,
+	lng: null,
+	placeName: null,
+	placeId: null,
+	tempC: null,
+	weatherCode: null,
+	weatherSource: null,
+	steps: null,
+	activity: null,
+	musicTitle: null,
+	musicArtist: null,
+};
+
+export interface EntryDigest {
+	readonly plainText: string;
+	readonly preview: string;
+	readonly tags: readonly string[];
+}
+
+function readField<Value>(field: FieldVersion | undefined, schema: ZodType<Value>): Value | null {
+	return !field || field.value === null ? null : (schema.safeParse(field.value).data ?? null);
+}
+
+export function readPhotos({ fields }: RecordState): EntryPhoto[] {
+	return Object.keys(fields)
+		.filter((name) => name.startsWith(PHOTO_FIELD_PREFIX))
+		.sort()
+		.flatMap((name) => {
+			const photo = readField(fields[name], photoFieldSchema);
+			return photo ? [{ id: name.slice(PHOTO_FIELD_PREFIX.length), ...photo }] : [];
+		})
+		.sort((left, right) => left.position - right.position);
+}
+
+function readManualTags({ fields }: RecordState): string[] {
+	return Object.keys(fields)
+		.filter((name) => name.startsWith(TAG_FIELD_PREFIX) && fields[name]?.value === true)
+		.map((name) => name.slice(TAG_FIELD_PREFIX.length))
+		.sort();
+}
+
+export function readEntryContent(state: RecordState): EntryContent {
+	const { fields } = state;
+	const updatedAt = readField(fields.updatedAt, FIELD_SCHEMAS.updatedAt);
+	const { createdAt, timeZone } = readField(fields.date, FIELD_SCHEMAS.date) ?? {
+		createdAt: 0,
+		timeZone: 'UTC',
+	};
+	const texts = [...new Set(state.texts.map(({ text }) => text))];
+	const deleted = isDeleted(state);
+	return {
+		text: texts[0] ?? '',
+		texts,
+		hasConflict: texts.length > 1,
+		createdAt,
+		timeZone,
+		localDay: toLocalDay(createdAt, timeZone),
+		updatedAt: updatedAt ?? createdAt,
+		starred: readField(fields.starred, FIELD_SCHEMAS.starred) ?? false,
+		manualTags: readManualTags(state),
+		deleted,
+		deletedAt: deleted ? readField(fields.deletedAt, FIELD_SCHEMAS.deletedAt) : null,
+		source: readField(fields.source, FIELD_SCHEMAS.source) ?? 'phone',
+		photos: readPhotos(state),
+		context: {
+			...EMPTY_CONTEXT,
+			...readField(fields.coordinates, FIELD_SCHEMAS.coordinates),
+			...readField(fields.place, FIELD_SCHEMAS.place),
+			...readField(fields.weather, FIELD_SCHEMAS.weather),
+			...readField(fields.music, FIELD_SCHEMAS.music),
+			steps: readField(fields.steps, FIELD_SCHEMAS.steps),
+			activity: readField(fields.activity, FIELD_SCHEMAS.activity),
+		},
+	};
+}
+
+export function toPreview(plainText: string): string {
+	return plainText
+		.slice(0, PREVIEW_LENGTH)
+		.replace(/[\ud800-\udbff]$/, '')
+		.replace(/\s+/g, ' ')
+		.trim();
+}
+
+/** Parses every version of the text, so that both sides of a conflict can be found. */
+export function digestEntry({
+	texts,
+	manualTags,
+}: Pick<EntryContent, 'texts' | 'manualTags'>): EntryDigest {
+	const summaries = texts.map((text) => summarizeMarkdown(text));
+	const plainText = summaries.map((summary) => summary.plainText).join('\n');
+	const tags = new Set([...manualTags, ...summaries.flatMap(({ hashtags }) => hashtags)]);
+	return { plainText, preview: toPreview(plainText), tags: [...tags].sort() };
+}

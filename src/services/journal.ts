@@ -1,0 +1,41 @@
+import mitt, { type Emitter } from 'mitt';
+
+import type { Database } from '@/db/database';
+
+export type ChangeOrigin = 'local' | 'autosave' | 'sync';
+
+export type JournalEvents = {
+	/** Emitted after the commit. */
+	recordsChanged: {
+		readonly ids: readonly string[];
+		readonly kinds: ReadonlySet<string>;
+		readonly origin: ChangeOrigin;
+	};
+	deviceValueChanged: { readonly key: string };
+	/** Every table was emptied. */
+	erased: undefined;
+};
+
+export interface JournalEnvironment {
+	/** Unix milliseconds. */
+	getTime(): number;
+	/** A random UUID. */
+	generateId(): string;
+}
+
+/** The open journal: the first argument of every service function. */
+export interface Journal extends JournalEnvironment {
+	readonly database: Database;
+	readonly events: Emitter<JournalEvents>;
+	/** Random for each launch, so a copied or restored database never reuses a version. */
+	readonly writerId: string;
+}
+
+/** The last 16 hex digits of a UUID: 62 random bits. */
+export function generateWriterId(environment: JournalEnvironment): string {
+	return environment.generateId().replaceAll('-', '').slice(-16);
+}
+
+export function createJournal(database: Database, environment: JournalEnvironment): Journal {
+	return { ...environment, database, events: mitt(), writerId: generateWriterId(environment) };
+}

@@ -1,0 +1,146 @@
+import { and, eq, isNull, not, sql } from 'drizzle-orm';
+
+import type { Transaction } from '@/db/database';
+import { compileInsert, isAnyOf } from '@/db/expressions';
+import { entries } from '@/db/schema/entries';
+import { records } from '@/db/schema/records';
+import { entryPlainTexts, entryTags } from '@/db/schema/search';
+import { compileStatement, sqlBuilder } from '@/db/statements';
+import { entrySearch } from '@/db/virtual-tables';
+import type { RecordState } from '@/types/record';
+import { createTimeSlicer } from '@/utils/time-slice';
+import { countWords } from '@common/word-count';
+
+import { digestEntry, readEntryContent } from '../entry/read-entry';
+import type { Journal } from '../journal';
+import { STARRED_TOKEN, toIndexTokens, toTagToken } from './tokenizer';
+
+const FIRST_BATCH_SIZE = 16;
+const MAX_BATCH_SIZE = 1024;
+/** A batch holds the write queue, so it is sized to keep an autosave waiting no longer than this. */
+const BATCH_DURATION_MS = 250;
+const IDLE_DELAY_MS = 3000;
+
+const insertPlainText = compileInsert(entryPlainTexts);
+const insertTag = compileInsert(entryTags);
+const insertTokens = compileInsert(entrySearch);
+const updateDigest = compileStatement<{
+	sortKey: number;
+	preview: string;
+	wordCount: number;
+	tagsJson: string;
+}>(
+	sqlBuilder
+		.update(entries)
+		.set({
+			preview: sql`${sql.placeholder('preview')}`,
+			wordCount: sql`${sql.placeholder('wordCount')}`,
+			tags: sql`${sql.placeholder('tagsJson')}`,
+		})
+		.where(eq(entries.sortKey, sql.placeholder('sortKey'))),
+);
+
+export function removeFromIndex(transaction: Transaction, sortKeys: readonly number[]): void {
+	if (sortKeys.length === 0) return;
+	transaction.add(sqlBuilder.delete(entryTags).where(isAnyOf(entryTags.sortKey, sortKeys)));
+	transaction.add(
+		sqlBuilder.delete(entryPlainTexts).where(isAnyOf(entryPlainTexts.sortKey, sortKeys)),
+	);
+	transaction.add(sqlBuilder.delete(entrySearch).where(isAnyOf(entrySearch.rowid, sortKeys)));
+}
+
+function createDocument(sortKey: number, state: RecordState) {
+	const content = readEntryContent(state);
+	const { plainText, preview, tags } = digestEntry(content);
+	const { placeName, musicTitle, musicArtist } = content.context;
+	const labels = [
+		placeName,
+		musicTitle,
+		musicArtist,
+		...content.manualTags.map((tag) => `#${tag}`),
+	];
+	const text = [plainText, ...labels].filter(Boolean).join('\n');
+	const tokens = [
+		toIndexTokens(text),
+		...tags.map(toTagToken),
+		content.starred ? STARRED_TOKEN : '',
+	].join(' ');
+	return { sortKey, text, tokens, preview, tags, wordCount: countWords(plainText) };
+}
+
+/** Indexes up to `batchSize` queued entries, and returns how many. */
+async function indexBatch(
+	journal: Journal,
+	transaction: Transaction,
+	batchSize: number,
+): Promise<number> {
+	const deadline = performance.now() + BATCH_DURATION_MS;
+	const rows = await journal.database.orm
+		.select({
+			sortKey: entries.sortKey,
+			state: records.state,
+			indexedKey: entryPlainTexts.sortKey,
+		})
+		.from(entries)
+		.innerJoin(records, eq(records.id, entries.id))
+		.leftJoin(entryPlainTexts, eq(entryPlainTexts.sortKey, entries.sortKey))
+		.where(and(isNull(entries.preview), not(entries.deleted)))
+		.orderBy(entries.sortKey)
+		.limit(batchSize);
+
+	const yieldIfBusy = createTimeSlicer();
+	const documents = [];
+	for (const { sortKey, state } of rows) {
+		documents.push(createDocument(sortKey, state));
+		if (performance.now() > deadline) break;
+		await yieldIfBusy();
+	}
+
+	removeFromIndex(
+		transaction,
+		rows.slice(0, documents.length).flatMap(({ indexedKey }) => indexedKey ?? []),
+	);
+	for (const { sortKey, text, preview, tags, wordCount } of documents) {
+		transaction.add(
+			updateDigest({ sortKey, preview, wordCount, tagsJson: JSON.stringify(tags) }),
+		);
+		transaction.add(insertPlainText({ sortKey, text }));
+		for (const tag of tags) transaction.add(insertTag({ tag, sortKey }));
+	}
+	// Last and in rowid order: otherwise FTS5 flushes a segment for each row.
+	for (const document of documents)
+		transaction.add(insertTokens({ rowid: document.sortKey, tokens: document.tokens }));
+	return documents.length;
+}
+
+/** Empties the index queue. Await it before reading search results, tags or word counts. */
+export async function updateIndex(journal: Journal, signal?: AbortSignal): Promise<void> {
+	let batchSize = FIRST_BATCH_SIZE;
+	while (batchSize > 0 && !signal?.aborted) {
+		const indexedCount = await journal.database.write((transaction) =>
+			indexBatch(journal, transaction, batchSize),
+		);
+		batchSize = Math.min(MAX_BATCH_SIZE, indexedCount * 2);
+	}
+}
+
+/** Updates the index whenever writing pauses, until the returned function is called. */
+export function startIdleIndexing(journal: Journal): () => void {
+	const controller = new AbortController();
+	let timer: ReturnType<typeof setTimeout> | undefined;
+	const scheduleUpdate = () => {
+		clearTimeout(timer);
+		// After a failure the rows stay queued; the next search retries them and shows the error.
+		timer = setTimeout(
+			() => updateIndex(journal, controller.signal).catch(() => undefined),
+			IDLE_DELAY_MS,
+		);
+	};
+	scheduleUpdate();
+	journal.events.on('recordsChanged', scheduleUpdate);
+	return () => {
+		controller.abort();
+		clearTimeout(timer);
+		journal.events.off('recordsChanged', scheduleUpdate);
+	};
+}
