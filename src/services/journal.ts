@@ -39,3 +39,14 @@ export function generateWriterId(environment: JournalEnvironment): string {
 export function createJournal(database: Database, environment: JournalEnvironment): Journal {
 	return { ...environment, database, events: mitt(), writerId: generateWriterId(environment) };
 }
+
+/** Calls `listener` for each `type` event until `signal` aborts. */
+export function subscribeToEvent<Type extends keyof JournalEvents>(
+	{ events }: Journal,
+	type: Type,
+	signal: AbortSignal,
+	listener: (event: JournalEvents[Type]) => void,
+): void {
+	events.on(type, listener);
+	signal.addEventListener('abort', () => events.off(type, listener));
+}

@@ -1,12 +1,10 @@
 import { z } from 'zod';
 
+import { FONT_FAMILIES, MAX_FONT_SIZE, MIN_FONT_SIZE } from '@common/typography';
+
 import { defineDeviceValue, getDeviceValue } from './device-values';
 import type { Journal } from './journal';
 import { getRecord, saveRecord } from './record/record-type';
-
-export const FONT_FAMILIES = ['system', 'serif', 'open-sans', 'roboto'] as const;
-export const MIN_FONT_SIZE = 12;
-export const MAX_FONT_SIZE = 28;
 
 /** The same on every device, so that the records merge. */
 const TYPOGRAPHY_RECORD_ID = '00000000-0000-4000-8000-000000000001';
@@ -18,7 +16,6 @@ const typographySchema = z.object({
 const themeSchema = z.enum(['system', 'light', 'dark']);
 
 export type Typography = z.infer<typeof typographySchema>;
-export type FontFamily = Typography['fontFamily'];
 export type ThemeChoice = z.infer<typeof themeSchema>;
 
 /** Font and size follow the account; the theme stays on the device. */

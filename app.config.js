@@ -1,0 +1,3 @@
+const { createAppConfig } = require('./app.shared');
+
+module.exports = createAppConfig('.');

@@ -1,0 +1,1 @@
+export { StarredPage as default } from '@/components/starred/starred-page';

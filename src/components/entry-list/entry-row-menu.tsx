@@ -1,0 +1,48 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Star from 'lucide-react-native/icons/star';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+
+import { useEntryDeletion, useEntryUpdater } from '@/hooks/use-entry';
+import { navigateToEditor } from '@/hooks/use-entry-navigation';
+import { setEntryFields } from '@/services/entry/entry-updates';
+import type { EntryListItem } from '@/types/entry';
+import { formatLocalDay } from '@/utils/format-date';
+
+import { type MenuAction, MenuSheet } from '../ui/menu-sheet';
+
+interface EntryRowMenuProps {
+	readonly entry: EntryListItem;
+	readonly onClosed: () => void;
+}
+
+/** The actions behind a long press on a row. */
+export function EntryRowMenu({ entry, onClosed }: EntryRowMenuProps) {
+	const [isOpen, setIsOpen] = useState(true);
+	const applyUpdates = useEntryUpdater();
+	const deleteEntries = useEntryDeletion();
+	const actions: MenuAction[] = [
+		{ title: 'Edit', icon: Pencil, onSelect: () => navigateToEditor(entry.id) },
+		{
+			title: entry.starred ? 'Remove star' : 'Star',
+			icon: Star,
+			onSelect: () =>
+				void applyUpdates([entry.id], setEntryFields({ starred: !entry.starred })),
+		},
+		{
+			title: 'Delete',
+			icon: Trash,
+			isDestructive: true,
+			onSelect: () => void deleteEntries([entry.id]),
+		},
+	];
+	return (
+		<MenuSheet
+			title={formatLocalDay(entry.localDay, 'short')}
+			actions={actions}
+			isOpen={isOpen}
+			onClose={() => setIsOpen(false)}
+			onClosed={onClosed}
+		/>
+	);
+}

@@ -1,0 +1,102 @@
+import Star from 'lucide-react-native/icons/star';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
+
+import { useEntryFont } from '@/hooks/use-entry-font';
+import { useLayoutStore } from '@/stores/layout-store';
+import type { EntryListItem } from '@/types/entry';
+import { formatInstant } from '@/utils/format-date';
+
+import { useHasDetailPane } from '../layout/panes';
+import { CARD_CLASS_NAME } from '../ui/card';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
+
+const MAX_VISIBLE_TAGS = 3;
+
+interface EntryRowProps {
+	readonly entry: EntryListItem;
+	readonly onPress: (entry: EntryListItem) => void;
+	readonly onLongPress?: (entry: EntryListItem) => void;
+}
+
+function EntrySnippet({ entry }: Pick<EntryRowProps, 'entry'>) {
+	const { faces, fontSize } = useEntryFont();
+	const snippetSize = Math.round(fontSize * 0.92);
+	return (
+		<Text
+			variant="entry"
+			numberOfLines={3}
+			style={[
+				faces.regular,
+				{ fontSize: snippetSize, lineHeight: Math.round(snippetSize * 1.6) },
+			]}
+		>
+			{entry.snippet?.map(({ text, isMatch }, index) =>
+				isMatch ? (
+					<Text
+						key={index}
+						testID="search-match"
+						variant="entry"
+						className="rounded-sm bg-highlight"
+						style={faces.bold}
+					>
+						{text}
+					</Text>
+				) : (
+					text
+				),
+			) ?? entry.preview}
+		</Text>
+	);
+}
+
+function EntryDetails({ entry }: Pick<EntryRowProps, 'entry'>) {
+	const details = [
+		formatInstant(entry.createdAt, 'time', entry.timeZone),
+		entry.placeName,
+		entry.tags
+			.slice(0, MAX_VISIBLE_TAGS)
+			.map((tag) => `#${tag}`)
+			.join(' '),
+	];
+	return (
+		<View className="flex-row items-center gap-2">
+			<Text variant="caption" numberOfLines={1} className="flex-1">
+				{details.filter(Boolean).join(' · ')}
+			</Text>
+			{entry.starred && (
+				<View role="img" aria-label="Starred">
+					<Icon icon={Star} size={14} tone="star" isFilled />
+				</View>
+			)}
+		</View>
+	);
+}
+
+/** The card of an entry in any list. */
+export const EntryRow = memo(function EntryRow({ entry, onPress, onLongPress }: EntryRowProps) {
+	const hasDetailPane = useHasDetailPane();
+	const isOpen = useLayoutStore(({ openEntryId }) => openEntryId === entry.id) && hasDetailPane;
+	return (
+		<Touchable
+			testID="entry-row"
+			onPress={() => onPress(entry)}
+			onLongPress={onLongPress && (() => onLongPress(entry))}
+			className={twJoin(
+				CARD_CLASS_NAME,
+				'gap-2 border',
+				isOpen ? 'border-muted' : 'border-transparent',
+			)}
+		>
+			<View className="flex-row gap-3">
+				<View className="flex-1">
+					<EntrySnippet entry={entry} />
+				</View>
+			</View>
+			<EntryDetails entry={entry} />
+		</Touchable>
+	);
+});

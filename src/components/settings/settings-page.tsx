@@ -1,0 +1,30 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import Type from 'lucide-react-native/icons/type';
+
+import { ENTRY_FONTS } from '@/platform/fonts';
+import { usePreferenceStore } from '@/stores/preference-store';
+
+import { Page } from '../layout/page';
+import { ListRow } from '../ui/list-row';
+import { RowGroup } from '../ui/row-group';
+import { Text } from '../ui/text';
+
+export function SettingsPage() {
+	const { fontFamily, fontSize } = usePreferenceStore();
+	return (
+		<Page title="Settings">
+			<RowGroup label="Writing">
+				<ListRow
+					icon={Type}
+					title="Appearance"
+					description={`${ENTRY_FONTS[fontFamily].label}, size ${fontSize}`}
+					onPress={() => router.navigate('/settings/appearance')}
+				/>
+			</RowGroup>
+			<Text variant="caption" className="text-center">
+				Yestern {Constants.expoConfig?.version}
+			</Text>
+		</Page>
+	);
+}

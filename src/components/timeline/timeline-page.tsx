@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import Feather from 'lucide-react-native/icons/feather';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+
+import { useEntryList } from '@/hooks/use-entry-lists';
+import { useNewEntry } from '@/hooks/use-entry-navigation';
+
+import { EntryList } from '../entry-list/entry-list';
+import { Page } from '../layout/page';
+import { IconButton } from '../ui/icon-button';
+import { StatusView } from '../ui/status-view';
+
+export function TimelinePage() {
+	const query = useEntryList({});
+	const startNewEntry = useNewEntry();
+	return (
+		<Page
+			isTab
+			title="Timeline"
+			layout="list"
+			actions={
+				<>
+					<IconButton
+						icon={Settings}
+						label="Settings"
+						onPress={() => router.navigate('/settings')}
+					/>
+				</>
+			}
+			floatingButtons={
+				<>
+					<IconButton
+						variant="primary"
+						icon={Plus}
+						label="New entry"
+						onPress={startNewEntry}
+					/>
+				</>
+			}
+		>
+			<EntryList
+				query={query}
+				emptyView={
+					<StatusView
+						icon={Feather}
+						message="No entries yet — tap + to write your first."
+					/>
+				}
+			/>
+		</Page>
+	);
+}

@@ -1,0 +1,1 @@
+export { ModalFrame as BottomSheetFrame } from './modal-frame';

@@ -1,0 +1,49 @@
+import { Button as HeroButton } from 'heroui-native/button';
+import type { LucideIcon } from 'lucide-react-native';
+import { twMerge } from 'tailwind-merge';
+
+import { Icon } from './icon';
+import { Spinner } from './spinner';
+
+interface ButtonProps {
+	readonly label: string;
+	readonly onPress: () => void;
+	readonly variant?: 'primary' | 'secondary' | 'ghost' | 'danger';
+	readonly icon?: LucideIcon;
+	readonly isCompact?: boolean;
+	readonly isDisabled?: boolean;
+	readonly isBusy?: boolean;
+	readonly className?: string;
+}
+
+export function Button({
+	label,
+	onPress,
+	variant = 'primary',
+	icon,
+	isCompact,
+	isDisabled,
+	isBusy,
+	className,
+}: ButtonProps) {
+	const tone = variant === 'primary' || variant === 'danger' ? 'inverse' : 'foreground';
+	return (
+		<HeroButton
+			aria-label={label}
+			aria-busy={isBusy}
+			variant={variant === 'secondary' ? 'tertiary' : variant}
+			size={isCompact ? 'sm' : 'md'}
+			feedbackVariant="scale"
+			isDisabled={isDisabled || isBusy}
+			onPress={() => onPress()}
+			className={twMerge(
+				'h-auto py-2 active:opacity-80',
+				isCompact ? 'min-h-11 px-4' : 'min-h-12 px-6',
+				className,
+			)}
+		>
+			{isBusy ? <Spinner tone={tone} /> : icon && <Icon icon={icon} size={18} tone={tone} />}
+			<HeroButton.Label className="shrink text-center">{label}</HeroButton.Label>
+		</HeroButton>
+	);
+}

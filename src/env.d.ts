@@ -1,0 +1,7 @@
+/// <reference types="expo/types" />
+/// <reference types="uniwind/types" />
+
+declare module '*.png' {
+	const assetId: number;
+	export default assetId;
+}

@@ -1,0 +1,53 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { openDatabase } from '@/db/database';
+import { MIGRATIONS } from '@/db/migrations';
+import type { Adapters } from '@/platform/adapters/types';
+import { recoverStoredDrafts } from '@/services/entry/draft-recovery';
+import { createJournal } from '@/services/journal';
+
+import { RUNTIME_TASKS } from './tasks';
+import type { Runtime, StopTask } from './types';
+
+export interface OpenedRuntime {
+	readonly runtime: Runtime;
+	close(): Promise<void>;
+}
+
+export async function openRuntime(
+	adapters: Adapters,
+	onTakeover: () => void,
+): Promise<OpenedRuntime> {
+	const database = await openDatabase(
+		await adapters.sqliteDriver.openConnection(onTakeover),
+		MIGRATIONS,
+	);
+	const journal = createJournal(database, {
+		getTime: () => Date.now(),
+		generateId: adapters.generateId,
+	});
+	const queryClient = new QueryClient({
+		defaultOptions: {
+			// Queries read SQLite: they work offline, and stay fresh until a change invalidates them.
+			queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+			mutations: { networkMode: 'always' },
+		},
+	});
+	const runtime = { adapters, journal, queryClient };
+	const stopFunctions: StopTask[] = [];
+	const close = async () => {
+		for (const stopTask of stopFunctions) stopTask();
+		await database.close();
+		queryClient.clear();
+	};
+
+	try {
+		// With storage full the drafts stay for the next launch, and the journal can still be read.
+		await Promise.allSettled([recoverStoredDrafts(journal, adapters.draftStore)]);
+		for (const startTask of RUNTIME_TASKS) stopFunctions.push(await startTask(runtime));
+	} catch (error) {
+		await close();
+		throw error;
+	}
+	return { runtime, close };
+}

@@ -1,0 +1,35 @@
+import { debounce, throttle } from 'es-toolkit/function';
+
+import { getDeviceValueQueryKey, RECORDS_QUERY_KEY } from '@/hooks/query-keys';
+import { subscribeToEvent } from '@/services/journal';
+
+import type { Runtime, StopTask } from './types';
+
+const BULK_CHANGE_INTERVAL_MS = 300;
+const TYPING_PAUSE_MS = 2500;
+
+/** Refetches what is on screen after every change, so that no mutation has to. */
+export function startQueryInvalidation({ journal, queryClient }: Runtime): StopTask {
+	const controller = new AbortController();
+	const { signal } = controller;
+	const refetchQueries = async (queryKey: readonly string[]) => {
+		// Invalidation alone would let a first fetch that began before the change stand.
+		await queryClient.cancelQueries({ queryKey });
+		await queryClient.invalidateQueries({ queryKey });
+	};
+	const refetchRecords = () => void refetchQueries([RECORDS_QUERY_KEY]);
+	const refetchNow = throttle(refetchRecords, BULK_CHANGE_INTERVAL_MS, { signal });
+	const refetchAfterTyping = debounce(refetchRecords, TYPING_PAUSE_MS, { signal });
+
+	subscribeToEvent(journal, 'recordsChanged', signal, ({ origin }) =>
+		origin === 'autosave' ? refetchAfterTyping() : refetchNow(),
+	);
+	subscribeToEvent(
+		journal,
+		'deviceValueChanged',
+		signal,
+		({ key }) => void refetchQueries(getDeviceValueQueryKey(key)),
+	);
+	subscribeToEvent(journal, 'erased', signal, () => void queryClient.resetQueries());
+	return () => controller.abort();
+}

@@ -1,0 +1,12 @@
+import { startIdleIndexing } from '@/services/search/indexer';
+
+import { startPreferenceLoading } from './preference-loading';
+import { startQueryInvalidation } from './query-invalidation';
+import type { RuntimeTask } from './types';
+
+/** Started in this order. */
+export const RUNTIME_TASKS: readonly RuntimeTask[] = [
+	startQueryInvalidation,
+	startPreferenceLoading,
+	({ journal }) => startIdleIndexing(journal),
+];

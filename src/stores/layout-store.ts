@@ -1,0 +1,15 @@
+import { create } from 'zustand';
+
+interface LayoutState {
+	/** Hides the side rail and the list pane while the editor is in full screen. */
+	readonly isFullScreen: boolean;
+	/** The entry in the detail pane. */
+	readonly openEntryId: string | null;
+	readonly activeTabName: string;
+}
+
+export const useLayoutStore = create<LayoutState>(() => ({
+	isFullScreen: false,
+	openEntryId: null,
+	activeTabName: 'index',
+}));

@@ -1,0 +1,48 @@
+/* Browser-only rules; Metro leaves this file out of the phone bundles. */
+html {
+	background: var(--background);
+	color-scheme: light;
+	-webkit-font-smoothing: antialiased;
+	font-synthesis-weight: none;
+}
+
+html.dark {
+	color-scheme: dark;
+}
+
+* {
+	scrollbar-width: thin;
+	scrollbar-color: var(--color-highlight) transparent;
+}
+
+::selection {
+	background: color-mix(in srgb, var(--foreground) 20%, transparent);
+}
+
+:focus-visible {
+	outline: 2px solid var(--foreground);
+	outline-offset: -2px;
+}
+
+.bg-accent:focus-visible,
+.button__root:focus-visible {
+	outline-offset: 2px;
+}
+
+/* A caret shows the focus of a text field; a container only holds it for its children. */
+:is(input, textarea, [role='dialog'], [tabindex='-1']:not([role])):focus-visible {
+	outline: none;
+}
+
+@media (prefers-reduced-motion: no-preference) {
+	.modal-panel {
+		animation: modal-enter 160ms ease-out;
+	}
+}
+
+@keyframes modal-enter {
+	from {
+		opacity: 0;
+		transform: translateY(24px);
+	}
+}
