@@ -8,13 +8,15 @@ import path from 'node:path';
 
 import type { User } from '../../common/api/auth';
 import { createPool } from '../../server/db/pool';
-import { storePassword } from '../../server/services/account/passwords';
+import { hashPassword } from '../../server/services/account/passwords';
 import { createSession } from '../../server/services/account/sessions';
 import { getOrCreateUser } from '../../server/services/account/users';
 import { createTestDatabase } from './database';
 import { startMailbox } from './mailbox';
 
 export const TEST_PASSWORD = 'correct horse battery';
+
+let passwordHash: Promise<string> | undefined;
 
 export interface TestAccount {
 	readonly email: string;
@@ -65,7 +67,9 @@ export async function createServerEnvironment(extraVariables: Record<string, str
 		/** Returns a signed-in account with a password. An existing `email` gets another session. */
 		async createAccount(email = `${randomUUID()}@example.com`): Promise<TestAccount> {
 			const user = { ...(await getOrCreateUser(pool, email, Date.now())), hasPassword: true };
-			await storePassword(pool, user.id, TEST_PASSWORD);
+			passwordHash ??= hashPassword(TEST_PASSWORD);
+			const sql = 'UPDATE users SET password_hash = $2 WHERE id = $1';
+			await pool.query(sql, [user.id, await passwordHash]);
 			const { token } = await createSession({ pool, getTime: Date.now }, user, 'Test device');
 			return { email, password: TEST_PASSWORD, token, user };
 		},

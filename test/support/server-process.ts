@@ -36,7 +36,7 @@ export async function spawnServer(
 	});
 	return {
 		url,
-		pid: child.pid,
+		child,
 		getLog: () => log,
 		/** Resolves to the exit code, which is null after SIGKILL. */
 		async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {

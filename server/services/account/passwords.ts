@@ -14,7 +14,7 @@ import type { Session } from './sessions';
 import { getUser } from './users';
 
 /** NFKC, because keyboards differ in how they compose accented letters. */
-function hashPassword(password: string): Promise<string> {
+export function hashPassword(password: string): Promise<string> {
 	return hash(password.normalize('NFKC'), {
 		type: argon2id,
 		memoryCost: 19_456,
