@@ -21,3 +21,12 @@ export function normalizeTag(input: string): string | null {
 		Array.from(tag).length <= MAX_TAG_LENGTH;
 	return isValid ? tag : null;
 }
+
+/** Parses typed input such as "travel, road trip" or "#a #b". Null if any tag is invalid. */
+export function parseTagList(input: string): string[] | null {
+	const tags = input
+		.split(/[,，、،\n]|\s[#＃]/)
+		.filter((part) => /[^\s#＃]/.test(part))
+		.map(normalizeTag);
+	return tags.every((tag) => tag !== null) ? tags : null;
+}

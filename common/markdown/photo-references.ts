@@ -1,4 +1,4 @@
-import { parseMarkdown } from './parser';
+import { getParser, parseMarkdown } from './parser';
 import { PHOTO_PATTERN } from './rules/photos';
 
 const PHOTO_WITH_LINE_ENDS = new RegExp(String.raw`${PHOTO_PATTERN.source}(\n{0,2})`, 'gi');
@@ -27,4 +27,17 @@ export function removePhotoReferences(text: string, photoId: string): string {
 			return offset === 0 || text[offset - 1] === '\n' ? '' : lineEnds;
 		},
 	);
+}
+
+/** For text that leaves the app, where a photo id means nothing. */
+export function replacePhotosWithCaptions(text: string): string {
+	return text
+		.replace(
+			PHOTO_WITH_LINE_ENDS,
+			(_source, caption: string, _photoId, lineEnds: string, offset: number) =>
+				caption === '' && (offset === 0 || text[offset - 1] === '\n')
+					? ''
+					: getParser().utils.unescapeAll(caption) + lineEnds,
+		)
+		.trimEnd();
 }

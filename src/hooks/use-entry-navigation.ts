@@ -2,6 +2,7 @@ import { type Href, router } from 'expo-router';
 import { useCallback } from 'react';
 
 import { createDraft } from '@/services/entry/editor-session';
+import { editorPrefills } from '@/stores/editor-prefills';
 import { useLayoutStore } from '@/stores/layout-store';
 import { showErrorToast } from '@/stores/toast';
 import { fromLocalDateTime, getDeviceTimeZone, toLocalDateTime } from '@common/time-zone';
@@ -54,12 +55,21 @@ export function useDraftCreator() {
 	);
 }
 
+interface NewEntryOptions {
+	readonly localDay?: string;
+	/** Prefills the editor. Left untouched, it creates no entry. */
+	readonly prompt?: string | null;
+}
+
 /** Returns a function that opens the editor on a new draft. */
 export function useNewEntry() {
 	const createDatedDraft = useDraftCreator();
 	return useCallback(
-		({ localDay }: { readonly localDay?: string } = {}) =>
-			createDatedDraft(localDay).then(navigateToEditor, showErrorToast),
+		({ localDay, prompt }: NewEntryOptions = {}) =>
+			createDatedDraft(localDay).then((entryId) => {
+				if (prompt?.trim()) editorPrefills.set(entryId, `${prompt.trim()}\n\n`);
+				navigateToEditor(entryId);
+			}, showErrorToast),
 		[createDatedDraft],
 	);
 }

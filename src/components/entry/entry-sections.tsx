@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+
+import type { Entry } from '@/types/entry';
+
+import { EntryBody } from './entry-body';
+import { EntryTags } from './entry-tags';
+import { TrashNotice } from './trash-notice';
+
+/** The entry page's column, top to bottom. A section with nothing to show renders null. */
+export function EntrySections({ entry }: { readonly entry: Entry }) {
+	return (
+		<>
+			<TrashNotice entry={entry} />
+			<View testID="entry-body" className={entry.text ? 'px-1' : 'hidden'}>
+				<EntryBody entry={entry} />
+			</View>
+			<EntryTags entry={entry} />
+		</>
+	);
+}
