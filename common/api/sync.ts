@@ -20,6 +20,15 @@ export const cursorSchema = z
 
 const formatVersionSchema = z.int().min(1).max(32_767);
 
+/** Stops at the first bad item: z.array would allocate an issue for each one in a 20 MB body. */
+const photoIdsSchema = z.custom<string[]>(
+	(list) =>
+		Array.isArray(list) &&
+		list.length <= MAX_RECORD_PHOTOS &&
+		list.every((id) => uuidSchema.safeParse(id).success),
+	`Expected at most ${MAX_RECORD_PHOTOS} lowercase UUIDs`,
+);
+
 /** One record (an entry, the preferences, a template) as a compare-and-swap on `baseUpdatedAt`. */
 export const recordWriteSchema = z.object({
 	id: uuidSchema,
@@ -35,7 +44,7 @@ export const recordWriteSchema = z.object({
 	/** True if `payload` is itself a tombstone: the record's photos are removed at once. */
 	isPurged: z.boolean().default(false),
 	/** Every photo that the record references, also while it is in the trash. */
-	photoIds: z.array(uuidSchema).max(MAX_RECORD_PHOTOS).default([]),
+	photoIds: photoIdsSchema.default([]),
 });
 export type RecordWrite = z.infer<typeof recordWriteSchema>;
 

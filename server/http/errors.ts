@@ -1,4 +1,5 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import pg from 'pg';
 
 import { ApiError } from '@common/api/errors';
 import type { ErrorResponse } from '@common/api/errors';
@@ -32,7 +33,9 @@ function convertToApiError(error: unknown, request: FastifyRequest): ApiError {
 	if (STORAGE_FULL_CODE_PATTERN.test(code)) {
 		return new ApiError('storage_full', "The server's storage is full");
 	}
-	if (TRANSIENT_CODE_PATTERN.test(code) || TRANSIENT_MESSAGE_PATTERN.test(message)) {
+	// PostgreSQL ends or refuses a connection with this severity.
+	const isFatal = error instanceof pg.DatabaseError && error.severity === 'FATAL';
+	if (isFatal || TRANSIENT_CODE_PATTERN.test(code) || TRANSIENT_MESSAGE_PATTERN.test(message)) {
 		return new ApiError('unavailable', 'The database or the photo store is unavailable');
 	}
 	return new ApiError('internal_error', 'Internal server error');

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
-import { createServer } from 'node:net';
-import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+
+import getPort from 'get-port';
 
 import type { User } from '../../common/api/auth';
 import { createPool } from '../../server/db/pool';
@@ -25,14 +24,6 @@ export interface TestAccount {
 	readonly user: User;
 }
 
-export async function findFreePort(): Promise<number> {
-	const server = createServer();
-	await once(server.listen(0, '127.0.0.1'), 'listening');
-	const { port } = server.address() as AddressInfo;
-	await once(server.close(), 'close');
-	return port;
-}
-
 export type ServerEnvironment = Awaited<ReturnType<typeof createServerEnvironment>>;
 
 /** A database, a mailbox and a photo directory, and the variables that point a server at them. */
@@ -42,7 +33,7 @@ export async function createServerEnvironment(extraVariables: Record<string, str
 		startMailbox(),
 		mkdtemp(path.join(tmpdir(), 'yestern-photos-')),
 	]);
-	const port = await findFreePort();
+	const port = await getPort({ host: '127.0.0.1' });
 	const pool = createPool(database.url, 1);
 	const variables: Record<string, string> = {
 		HOST: '127.0.0.1',
