@@ -30,7 +30,7 @@ function restrictImports(files, forbiddenLayers, extraPatterns = []) {
 	};
 }
 
-const VIEW_LAYERS = ['server', 'app', 'components', 'hooks', 'stores'];
+const VIEW_LAYERS = ['server', 'app', 'components', 'hooks', 'stores', 'runtime'];
 
 export default defineConfig(
 	{
@@ -77,7 +77,7 @@ export default defineConfig(
 	},
 	restrictImports(['src/**'], ['server']),
 	restrictImports(['src/components/**'], ['server', 'app']),
-	restrictImports(['src/{hooks,stores}/**'], ['server', 'app', 'components']),
+	restrictImports(['src/{hooks,stores,runtime}/**'], ['server', 'app', 'components']),
 	restrictImports(['src/services/**'], VIEW_LAYERS, [
 		FRAMEWORK_IMPORTS,
 		'^@/platform/(?!.*/types$)',

@@ -1,18 +1,21 @@
 import { Stack } from 'expo-router';
+import { use } from 'react';
 
 import { ConfirmationHost } from '../ui/confirmation-host';
 import { usePalette } from '../ui/palette';
 import { ToastHost } from '../ui/toast-host';
 import { InterfaceProviders } from './interface-providers';
 import type { NavigatorLayoutProps } from './panes';
+import { ShellOverlayContext } from './shell-overlay';
 import { StackLayout } from './stack-layout';
 import { StartupGate } from './startup-gate';
 
 /** Everything that can show journal content. The navigator and its state live outside it. */
-function renderContent(props: NavigatorLayoutProps) {
+function JournalContent(props: NavigatorLayoutProps) {
 	return (
 		<>
 			<StackLayout {...props} />
+			{use(ShellOverlayContext)}
 			<ConfirmationHost />
 			<ToastHost />
 		</>
@@ -23,7 +26,7 @@ function RootStack() {
 	const { background } = usePalette();
 	return (
 		<Stack
-			layout={renderContent}
+			layout={(props) => <JournalContent {...props} />}
 			screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}
 		/>
 	);

@@ -11,7 +11,7 @@ import { Pane } from './panes';
 import { TabList } from './tab-list';
 
 function TabPanes() {
-	const { state, descriptors, NavigationContent } = Navigator.useContext();
+	const { state, descriptors } = Navigator.useContext();
 	const { bottom } = useSafeAreaInsets();
 	const isWide = useIsWideLayout();
 	const activeTabName = state.routes[state.index]?.name ?? 'index';
@@ -20,26 +20,34 @@ function TabPanes() {
 	useEffect(() => useLayoutStore.setState({ activeTabName }), [activeTabName]);
 
 	return (
-		<NavigationContent>
-			<View className="flex-1 bg-background">
-				<View className="flex-1">
-					{state.routes
-						.filter(({ name }) => visitedNames.includes(name))
-						.map(({ key, name }) => (
-							<Pane key={key} isVisible={name === activeTabName}>
-								{descriptors[key]?.render()}
-							</Pane>
-						))}
-				</View>
-				{!isWide && (
-					<View
-						className="items-center border-t border-border pt-2"
-						style={{ paddingBottom: Math.max(bottom, 8) }}
-					>
-						<TabList />
-					</View>
-				)}
+		<View className="flex-1 bg-background">
+			<View className="flex-1">
+				{state.routes
+					.filter(({ name }) => visitedNames.includes(name))
+					.map(({ key, name }) => (
+						<Pane key={key} isVisible={name === activeTabName}>
+							{descriptors[key]?.render()}
+						</Pane>
+					))}
 			</View>
+			{!isWide && (
+				<View
+					className="items-center border-t border-border pt-2"
+					style={{ paddingBottom: Math.max(bottom, 8) }}
+				>
+					<TabList />
+				</View>
+			)}
+		</View>
+	);
+}
+
+/** Has no state of its own: `NavigationContent` throws if it renders without its navigator. */
+function TabContent() {
+	const { NavigationContent } = Navigator.useContext();
+	return (
+		<NavigationContent>
+			<TabPanes />
 		</NavigationContent>
 	);
 }
@@ -52,7 +60,7 @@ export function TabNavigator() {
 			routerOptions={{ backBehavior: 'fullHistory' }}
 			initialRouteName="index"
 		>
-			<TabPanes />
+			<TabContent />
 		</Navigator>
 	);
 }

@@ -1,0 +1,165 @@
+import type { PLACES } from './places';
+
+type DemoText = readonly [
+	daysAgo: number,
+	time: string,
+	place: keyof typeof PLACES,
+	text: string,
+	isStarred?: boolean,
+];
+
+/** A fictional journal. */
+export const DEMO_TEXTS: readonly DemoText[] = [
+	[
+		0,
+		'07:40',
+		'Bristol',
+		'Up before the alarm. The harbour was so still this morning that the cranes had twins, and a heron stood on the pontoon as if it paid for the mooring. #walks',
+	],
+	[
+		1,
+		'21:15',
+		'Bristol',
+		'Third attempt at Gran’s soda bread, and the first that nobody had to be polite about. The trick was doing *less*: stir until it only just holds, then leave it alone.\n\n- 450 g flour, half of it wholemeal\n- 400 ml buttermilk\n- a level teaspoon each of salt and soda\n\n#cooking',
+		true,
+	],
+	[
+		1,
+		'12:50',
+		'Bristol',
+		'Said “I don’t know” in the planning meeting and the ceiling stayed up. Two people thanked me afterwards. #work',
+	],
+	[
+		3,
+		'16:20',
+		'Tenby',
+		'## Low tide\n\nWalked out to the island with Dad. He told the story about the lifeboat again and I let him, because it gets a new detail every year. This time there was a dog.\n\n> You can’t hurry the sea, and you can’t argue with it.\n\nChips on the wall afterwards, too hot to hold. #family #walks',
+		true,
+	],
+	[
+		4,
+		'09:05',
+		'Tenby',
+		'The slow train stops everywhere, including one place where you have to ask. Read forty pages and looked out of the window for the rest. #reading',
+	],
+	[
+		8,
+		'22:30',
+		'Bristol',
+		'A flat sort of day. Nothing wrong, nothing much right. Writing it down anyway so that the good ones have something to stand next to.',
+	],
+	[
+		12,
+		'10:10',
+		'Bristol',
+		'Jobs for the allotment this morning:\n\n- [x] Turn the compost\n- [x] Mend the water butt\n- [ ] Admit that the rhubarb has won\n\n#garden',
+	],
+	[
+		19,
+		'19:45',
+		'Bristol',
+		'First choir rehearsal. I mimed the difficult bar, and so, it turned out, did the whole row. #music',
+	],
+	[
+		33,
+		'08:30',
+		'Bristol',
+		'Ran the towpath without stopping, for the first time.\n\n| Week | Distance | Walked |\n| --- | --: | --: |\n| 1 | 2 km | most |\n| 5 | 4 km | some |\n| 9 | 5 km | none |\n\n#running',
+		true,
+	],
+	[
+		58,
+		'18:00',
+		'Edinburgh',
+		'Every street here is uphill in both directions. Found a bookshop with a ladder on rails and stayed until they began turning off the lights. #travel #reading',
+	],
+	[
+		96,
+		'13:25',
+		'Leipzig',
+		'Conference lunch, escaped. Sat in the Thomaskirche while someone practised the same eight bars. The Straße outside smelled of wet lime trees. #work #travel',
+	],
+	[
+		140,
+		'20:40',
+		'Bristol',
+		'Eleven tomatoes from six plants. By my sums each cost about four pounds, and each was worth it. #garden',
+	],
+	[
+		201,
+		'11:00',
+		'Porto',
+		'A café with four tables and no menu. The owner looked at us for a moment and decided what we needed. She was right. #travel',
+	],
+	[
+		203,
+		'19:30',
+		'Porto',
+		'Crossed the top of the bridge at sunset with my eyes mostly shut. I am told the view is wonderful. #travel',
+		true,
+	],
+	[
+		288,
+		'23:10',
+		'Bristol',
+		'My sister rang at ten: a girl, seven pounds, furious. I have been an aunt for an hour and have already bought too many books. #family',
+		true,
+	],
+	[
+		365,
+		'08:15',
+		'Bristol',
+		'New keys, and one of them opens nothing that I can find. Ate breakfast on a box marked FRAGILE. The morning light gets all the way to the back wall. #home',
+		true,
+	],
+	[
+		402,
+		'17:35',
+		'Bristol',
+		'Saw the ninth flat. It has a crooked floor and a pear tree, and I was trying not to look keen before we reached the kitchen. #home',
+	],
+	[
+		517,
+		'06:20',
+		'Kyoto',
+		'Jet lag has its uses: had the whole path by the canal to myself this morning. A man sweeping his step said おはようございます and I managed to say it back. #travel #walks',
+		true,
+	],
+	[
+		520,
+		'21:00',
+		'Kyoto',
+		'Rain all day, so we sat on a temple veranda and watched it fall on the moss. Best thing we have done, and it was the thing we did instead. #travel',
+	],
+	[
+		730,
+		'14:45',
+		'Bristol',
+		'Handed in my notice. I had rehearsed a speech and what came out was “so, um”. Walked home the long way, feeling about a stone lighter. #work',
+	],
+	[
+		861,
+		'15:30',
+		'Montréal',
+		'So cold that my eyelashes stuck together. Everyone here calls it a mild week. Bagels straight from the oven, carried inside my coat. #travel',
+	],
+	[
+		1096,
+		'20:05',
+		'Bristol',
+		'Put my name down for an allotment. The list is two years long, which gives me time to learn what a brassica is. #garden',
+	],
+	[
+		1270,
+		'09:50',
+		'Hobart',
+		'The furthest from home I have ever been, and the man at the fruit stall went to my school. #travel',
+	],
+	[
+		1461,
+		'22:00',
+		'Bristol',
+		'Starting a journal, again. The rule this time: one true sentence counts as an entry.',
+		true,
+	],
+];

@@ -1,0 +1,40 @@
+import { addEntries } from '@/services/entry/entry-store';
+
+import { createDemoEntries } from '../../dev/demo-journal';
+import { getButton, getEntryRows, openApp, openTab, test } from '../support/browser';
+import { captureScreen } from '../support/screenshots';
+
+test('empty journal', async ({ page }) => {
+	await openApp(page);
+	await captureScreen(page, 'timeline-empty');
+	await openTab(page, 'Starred');
+	await captureScreen(page, 'starred-empty');
+	await page.goto('/no-such-page');
+	await captureScreen(page, 'missing-page');
+});
+
+test('lists', async ({ page, seedJournal }) => {
+	await seedJournal((journal) => addEntries(journal, createDemoEntries(Date.now())));
+	await openApp(page);
+	await captureScreen(page, 'timeline');
+	await getEntryRows(page).first().click({ button: 'right' });
+	await captureScreen(page, 'entry-row-menu');
+	await page.keyboard.press('Escape');
+	await openTab(page, 'Calendar');
+	await captureScreen(page, 'calendar');
+	await openTab(page, 'Starred');
+	await captureScreen(page, 'starred');
+	await openTab(page, 'Search');
+	await page.getByLabel('Search entries').fill('morn');
+	await captureScreen(page, 'search');
+	await getButton(page, 'Dates').click();
+	await captureScreen(page, 'search-dates');
+});
+
+test('settings', async ({ page }) => {
+	await openApp(page);
+	await getButton(page, 'Settings').click();
+	await captureScreen(page, 'settings');
+	await getButton(page, 'Appearance').click();
+	await captureScreen(page, 'appearance');
+});
