@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { normalizeTag } from './tags';
+import { normalizeTag, parseTagList } from './tags';
 
 test.each([
 	['#Café', 'café'],
@@ -30,4 +30,14 @@ test('normalizing is idempotent', () => {
 		}),
 		{ seed: 7, numRuns: 500 },
 	);
+});
+
+test.each([
+	['Travel, road trip,', ['travel', 'road trip']],
+	['#a #b #', ['a', 'b']],
+	['東京、猫', ['東京', '猫']],
+	[' ', []],
+	[`a, ${'b'.repeat(41)}`, null],
+])('parses the tag field input %j as %j', (input, expected) => {
+	expect(parseTagList(input)).toEqual(expected);
 });

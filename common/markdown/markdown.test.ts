@@ -6,6 +6,7 @@ import {
 	formatPhotoReference,
 	listReferencedPhotoIds,
 	removePhotoReferences,
+	replacePhotosWithCaptions,
 } from './photo-references';
 import { summarizeMarkdown } from './summary';
 
@@ -148,6 +149,12 @@ describe('photos', () => {
 	test('references are listed once, and not from code', () => {
 		expect(listReferencedPhotoIds(`${PHOTO} *${PHOTO.toUpperCase()}*`)).toEqual([PHOTO_ID]);
 		expect(listReferencedPhotoIds(`\`${PHOTO}\``)).toEqual([]);
+	});
+
+	test('shared text has captions and no photo ids', () => {
+		expect(
+			replacePhotosWithCaptions(`${formatPhotoReference(PHOTO_ID)}\n\na\n\n${PHOTO}\n\n`),
+		).toBe('a\n\nThe pier');
 	});
 
 	test('removing a reference closes the gap', () => {
