@@ -4,6 +4,9 @@ import { defineConfig } from 'vitest/config';
 
 const resolvePath = (relativePath: string) => fileURLToPath(new URL(relativePath, import.meta.url));
 
+/** Directories of test/ that need more than `npm test` may assume; each has its own script. */
+const SEPARATE_SUITES = ['samples', 'object-store', 'bundles'];
+
 export default defineConfig({
 	resolve: { alias: { '@common': resolvePath('./common'), '@': resolvePath('./src') } },
 	test: {
@@ -16,14 +19,13 @@ export default defineConfig({
 				test: {
 					name: 'node',
 					include: ['{src,common,server,dev,test}/**/*.test.ts'],
-					exclude: ['test/samples/**', 'test/object-store/**'],
+					exclude: SEPARATE_SUITES.map((name) => `test/${name}/**`),
 				},
 			},
-			{ extends: true, test: { name: 'samples', include: ['test/samples/**/*.test.ts'] } },
-			{
-				extends: true,
-				test: { name: 'object-store', include: ['test/object-store/**/*.test.ts'] },
-			},
+			...SEPARATE_SUITES.map((name) => ({
+				extends: true as const,
+				test: { name, include: [`test/${name}/**/*.test.ts`] },
+			})),
 		],
 	},
 });

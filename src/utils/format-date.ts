@@ -6,7 +6,7 @@ import { DAY_MS, getDeviceTimeZone, getUtcOffset } from '@common/time-zone';
 const hour12 = locale.uses24HourClock === undefined ? undefined : !locale.uses24HourClock;
 
 const DATE_STYLES = {
-	time: { hour: 'numeric', minute: '2-digit', hour12 },
+	time: { timeStyle: 'short', hour12 },
 	dateTime: {
 		year: 'numeric',
 		month: 'short',

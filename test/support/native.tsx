@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
+import { requireContext } from 'expo-router/internal/testing';
 
 import { AdaptersContext } from '@/hooks/use-runtime';
 import { deviceAdapters } from '@/platform/adapters';
@@ -42,7 +42,7 @@ export async function renderNativeApp({
 	render(
 		<AdaptersContext value={testAdapters}>
 			<ExpoRoot
-				context={getMockContext(path.join(__dirname, '../../src/app'))}
+				context={requireContext(path.join(__dirname, '../../src/app'))}
 				location={url}
 			/>
 		</AdaptersContext>,

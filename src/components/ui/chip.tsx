@@ -59,7 +59,7 @@ export function ChipStrip({ children }: { readonly children: ReactNode }) {
 			horizontal
 			showsHorizontalScrollIndicator={false}
 			keyboardShouldPersistTaps="handled"
-			className="shrink-0 grow-0"
+			style={{ flexGrow: 0, flexShrink: 0 }}
 			contentContainerClassName="items-center gap-2 px-4"
 		>
 			{children}

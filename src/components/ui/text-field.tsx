@@ -68,6 +68,7 @@ export function TextField({
 					}}
 					{...props}
 				/>
+				{trailing}
 			</View>
 			{errorMessage || description ? (
 				<Text

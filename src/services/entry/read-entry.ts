@@ -3,6 +3,7 @@ import type { ZodType } from 'zod';
 import type { EntryContent, EntryContext, EntryPhoto } from '@/types/entry';
 import type { FieldVersion, RecordState } from '@/types/record';
 import { summarizeMarkdown } from '@common/markdown/summary';
+import { cutExcerpt } from '@common/excerpt';
 import { toLocalDay } from '@common/time-zone';
 
 import { isDeleted } from '../record/record-state';
@@ -92,14 +93,6 @@ export function readEntryContent(state: RecordState): EntryContent {
 	};
 }
 
-export function toPreview(plainText: string): string {
-	return plainText
-		.slice(0, PREVIEW_LENGTH)
-		.replace(/[\ud800-\udbff]$/, '')
-		.replace(/\s+/g, ' ')
-		.trim();
-}
-
 /** Parses every version of the text, so that both sides of a conflict can be found. */
 export function digestEntry({
 	texts,
@@ -108,5 +101,5 @@ export function digestEntry({
 	const summaries = texts.map((text) => summarizeMarkdown(text));
 	const plainText = summaries.map((summary) => summary.plainText).join('\n');
 	const tags = new Set([...manualTags, ...summaries.flatMap(({ hashtags }) => hashtags)]);
-	return { plainText, preview: toPreview(plainText), tags: [...tags].sort() };
+	return { plainText, preview: cutExcerpt(plainText, 0, PREVIEW_LENGTH), tags: [...tags].sort() };
 }

@@ -1,4 +1,5 @@
 import type { TextSegment } from '@/types/entry';
+import { cutExcerpt } from '@common/excerpt';
 
 import type { SearchTerm } from './search-query';
 import { foldText, isAscii, isUnspaced } from './tokenizer';
@@ -78,10 +79,7 @@ export function createSnippet(plainText: string, pattern: RegExp): TextSegment[]
 	const matchIndex = findFirstMatchIndex(plainText, pattern);
 	let start = Math.max(0, matchIndex - LEADING_LENGTH);
 	if (start > 0) start += plainText.slice(start, matchIndex).search(/\s/) + 1;
-	const excerpt = plainText
-		.slice(start, start + SNIPPET_LENGTH)
-		.replace(/^[\udc00-\udfff]|[\ud800-\udbff]$/g, '')
-		.replace(/\s{2,}|[\n\t]/g, ' ');
+	const excerpt = cutExcerpt(plainText, start, SNIPPET_LENGTH);
 	const text = start > 0 ? `…${excerpt}` : excerpt;
 	const offset = text.length - excerpt.length;
 
