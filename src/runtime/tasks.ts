@@ -1,5 +1,6 @@
 import { startIdleIndexing } from '@/services/search/indexer';
 
+import { startAccountLoading } from './account-loading';
 import { startPreferenceLoading } from './preference-loading';
 import { startQueryInvalidation } from './query-invalidation';
 import type { RuntimeTask } from './types';
@@ -8,5 +9,6 @@ import type { RuntimeTask } from './types';
 export const RUNTIME_TASKS: readonly RuntimeTask[] = [
 	startQueryInvalidation,
 	startPreferenceLoading,
+	startAccountLoading,
 	({ journal }) => startIdleIndexing(journal),
 ];

@@ -12,6 +12,10 @@ export type JournalEvents = {
 		readonly origin: ChangeOrigin;
 	};
 	deviceValueChanged: { readonly key: string };
+	/** The device has merged everything that the server holds. */
+	pullFinished: undefined;
+	/** The server answered 410: it may have lost records, photos and pages. */
+	serverReset: undefined;
 	/** Every table was emptied. */
 	erased: undefined;
 };
