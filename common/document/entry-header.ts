@@ -1,0 +1,61 @@
+import { formatContext } from '../context-format';
+import { getUtcOffset } from '../time-zone';
+import type { DocumentEntry, DocumentLocale } from './types';
+
+type EntryTime = Pick<DocumentEntry, 'createdAt' | 'timeZone'>;
+type Formatters = ReturnType<typeof createFormatters>;
+
+const EMPTY_CONTEXT = {
+	placeName: null,
+	lat: null,
+	lng: null,
+	tempC: null,
+	weatherCode: null,
+	weatherSource: null,
+	steps: null,
+	activity: null,
+	musicTitle: null,
+	musicArtist: null,
+};
+
+/** Keyed by identity, so a caller that reuses its locale object reuses the formatters. */
+const formattersByLocale = new WeakMap<DocumentLocale, Formatters>();
+
+function createFormatters({ languageTag, uses24HourClock }: DocumentLocale) {
+	const createFormatter = (options: Intl.DateTimeFormatOptions) =>
+		new Intl.DateTimeFormat(languageTag, { ...options, calendar: 'gregory', timeZone: 'UTC' });
+	return {
+		date: createFormatter({ year: 'numeric', month: 'long', day: 'numeric' }),
+		weekday: createFormatter({ weekday: 'long' }),
+		time: createFormatter({
+			timeStyle: 'short',
+			hour12: uses24HourClock === undefined ? undefined : !uses24HourClock,
+		}),
+	};
+}
+
+/** Formats the date, weekday and time of day in the entry's own time zone. */
+export function formatEntryTime({ createdAt, timeZone }: EntryTime, locale: DocumentLocale) {
+	const formatters = formattersByLocale.get(locale) ?? createFormatters(locale);
+	formattersByLocale.set(locale, formatters);
+	const wallTime = createdAt + getUtcOffset(createdAt, timeZone);
+	return {
+		date: formatters.date.format(wallTime),
+		weekday: formatters.weekday.format(wallTime),
+		time: formatters.time.format(wallTime),
+	};
+}
+
+/** "3 May 2025 – 7 May 2025", or one date if both entries share it. */
+export function formatEntryPeriod(
+	first: EntryTime,
+	last: EntryTime,
+	locale: DocumentLocale,
+): string {
+	const dates = [first, last].map((entry) => formatEntryTime(entry, locale).date);
+	return [...new Set(dates)].join(' – ');
+}
+
+export function listContextItems({ context }: DocumentEntry, locale: DocumentLocale): string[] {
+	return Object.values(formatContext({ ...EMPTY_CONTEXT, ...context }, locale)).filter(Boolean);
+}
