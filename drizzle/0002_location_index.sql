@@ -1,0 +1,1 @@
+CREATE INDEX `entries_location` ON `entries` (`lat`,`lng`) WHERE lat is not null and not deleted;
