@@ -3,6 +3,8 @@ const { version } = require('./package.json');
 const APPLICATION_ID = 'app.yestern.journal';
 const LIGHT_BACKGROUND = '#f5f5f5';
 const DARK_BACKGROUND = '#09090b';
+const MOTION_PERMISSION = 'Yestern adds your steps and activity to the entries you write.';
+const { GOOGLE_MAPS_API_KEY } = process.env;
 
 /**
  * Builds the Expo config of the app or of `dev/`.
@@ -34,6 +36,7 @@ exports.createAppConfig = (root) => ({
 		blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
 	},
 	web: { output: 'single', favicon: `${root}/assets/favicon.png` },
+	extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
 	plugins: [
 		['expo-router', { sitemap: false }],
 		['expo-sqlite', { useSQLCipher: true }],
@@ -45,6 +48,24 @@ exports.createAppConfig = (root) => ({
 				imageWidth: 200,
 				backgroundColor: LIGHT_BACKGROUND,
 				dark: { image: `${root}/assets/mark-light.png`, backgroundColor: DARK_BACKGROUND },
+			},
+		],
+		[
+			'expo-location',
+			{
+				locationWhenInUsePermission: 'Yestern adds the place to the entries you write.',
+				locationAlwaysPermission: false,
+				locationAlwaysAndWhenInUsePermission: false,
+				motionUsagePermission: MOTION_PERMISSION,
+				isAndroidMotionActivityEnabled: true,
+			},
+		],
+		['expo-sensors', { motionPermission: MOTION_PERMISSION }],
+		[
+			'react-native-maps',
+			{
+				iosGoogleMapsApiKey: GOOGLE_MAPS_API_KEY,
+				androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY,
 			},
 		],
 		'expo-font',

@@ -5,6 +5,7 @@ const { withUniwindConfig } = require('uniwind/metro');
 exports.createMetroConfig = (projectRoot, cssEntryFile) => {
 	const config = getDefaultConfig(projectRoot);
 	config.resolver.sourceExts.push('sql');
+	config.resolver.assetExts.push('bin');
 	config.watchFolders = [__dirname];
 	return withUniwindConfig(config, { cssEntryFile });
 };

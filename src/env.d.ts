@@ -5,3 +5,8 @@ declare module '*.png' {
 	const assetId: number;
 	export default assetId;
 }
+
+declare module '*.bin' {
+	const assetId: number;
+	export default assetId;
+}

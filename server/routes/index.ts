@@ -7,10 +7,12 @@ import { registerEncryptionKeyRoutes } from './encryption-key';
 import { registerHealthRoutes } from './health';
 import { registerPhotoRoutes } from './photos';
 import { registerSyncRoutes } from './sync';
+import { registerWeatherRoutes } from './weather';
 
 export function registerPublicRoutes(app: FastifyInstance, context: ServerContext): void {
 	registerAuthRoutes(app, context);
 	registerHealthRoutes(app, context);
+	registerWeatherRoutes(app, context);
 }
 
 /** These routes require a bearer token; their handlers call `getSession(request)`. */

@@ -47,6 +47,9 @@ export const entries = sqliteTable(
 		index('entries_conflict')
 			.on(table.sortKey)
 			.where(sql`has_conflict`),
+		index('entries_location')
+			.on(table.lat, table.lng)
+			.where(sql`lat is not null and not deleted`),
 		index('entries_unindexed')
 			.on(table.sortKey)
 			.where(sql`preview is null and not deleted`),
