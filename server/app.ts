@@ -19,6 +19,8 @@ import { registerPublicRoutes, registerSessionRoutes } from './routes';
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
 /** Time to receive one request: a 50 MB photo at 0.5 Mbit/s. */
 const REQUEST_TIMEOUT_MS = 15 * 60_000;
+/** Each chunk costs a trip through the thread pool; the default is 16 KB. */
+const COMPRESSION_CHUNK_BYTES = 256 * 1024;
 
 /** Logs the route's pattern, never its URL, headers or body. Successes are logged at debug level. */
 function registerRequestLog(app: FastifyInstance): void {
@@ -56,8 +58,11 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
 	await app.register(fastifyCompress, {
 		encodings: ['br', 'gzip'],
 		threshold: 4096,
-		brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
-		zlibOptions: { level: 1 },
+		brotliOptions: {
+			chunkSize: COMPRESSION_CHUNK_BYTES,
+			params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 },
+		},
+		zlibOptions: { chunkSize: COMPRESSION_CHUNK_BYTES, level: 1 },
 		globalDecompression: false,
 	});
 	await app.register(fastifyMultipart);

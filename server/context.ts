@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { ServerConfig } from './config';
 import type { PhotoStore } from './photo-store/types';
 import type { BackgroundTasks } from './services/background-tasks';
+import type { BatchedQueries } from './services/batched-queries';
 import type { Mailer } from './services/mailer';
 import type { ChangeNotifier } from './services/sync/change-notifier';
 
@@ -11,6 +12,7 @@ import type { ChangeNotifier } from './services/sync/change-notifier';
 export interface ServerContext {
 	readonly config: ServerConfig;
 	readonly pool: Pool;
+	readonly batchedQueries: BatchedQueries;
 	readonly logger: Logger;
 	readonly mailer: Mailer;
 	readonly photoStore: PhotoStore;

@@ -11,6 +11,7 @@ import { createLogger, getErrorCode } from './logger';
 import { openDirectoryStore } from './photo-store/directory-store';
 import type { PhotoStore } from './photo-store/types';
 import { BackgroundTasks } from './services/background-tasks';
+import { createBatchedQueries } from './services/batched-queries';
 import { createSmtpMailer } from './services/mailer';
 import { MAINTENANCE_INTERVAL_MS, runMaintenance } from './services/maintenance';
 import { ChangeNotifier } from './services/sync/change-notifier';
@@ -48,6 +49,7 @@ async function createContext(config: ServerConfig, logger: Logger): Promise<Serv
 		pool,
 		logger,
 		photoStore,
+		batchedQueries: createBatchedQueries(pool),
 		mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
 		changeNotifier: new ChangeNotifier(pool, config.databaseUrl, logger),
 		backgroundTasks: new BackgroundTasks(logger),

@@ -23,7 +23,7 @@ export function registerSyncRoutes(app: FastifyInstance, context: ServerContext)
 	app.post('/sync', { bodyLimit: MAX_PUSH_BYTES }, (request) => {
 		const body = parseRequest(pushRequestSchema, request.body);
 		const session = getSession(request);
-		return pushRecords(context, session.userId, body, session);
+		return pushRecords(context, session, body);
 	});
 
 	app.put('/entries/:id', { bodyLimit: MAX_PUSH_BYTES, compress: false }, async (request) => {
@@ -31,7 +31,7 @@ export function registerSyncRoutes(app: FastifyInstance, context: ServerContext)
 		const { cursor, ...write } = parseRequest(putRecordRequestSchema, request.body);
 		const session = getSession(request);
 		const batch = { cursor, records: [{ id, ...write }] };
-		const { writeId, results } = await pushRecords(context, session.userId, batch, session);
+		const { writeId, results } = await pushRecords(context, session, batch);
 		const [result] = results;
 		if (result?.error) throw createApiError(result.error);
 		return { updatedAt: result?.updatedAt, writeId };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { range } from 'es-toolkit';
 import { expect, it } from 'vitest';
 
 import { createApiClient, createRecordWrite } from '../support/api-client';
@@ -91,6 +92,26 @@ export function defineIsolationContract(target: ContractTarget): void {
 		expect(await readOwnerData()).toEqual(ownerData);
 		const login = { email: owner.email, password: owner.password };
 		expect((await owner.sendRequest('POST', '/auth/login', login)).status).toBe(200);
+	});
+
+	it('keeps concurrent requests of many accounts apart', async () => {
+		const devices = await Promise.all(range(10).map(() => signIn(target)));
+		const id = randomUUID();
+		await Promise.all(
+			devices.map(async ({ email, pushRecords, pullRecords }, editCount) => {
+				let baseUpdatedAt = null;
+				for (let index = 0; index <= editCount; index++) {
+					const [push, refusal] = await Promise.all([
+						pushRecords([createRecordWrite({ id, baseUpdatedAt, payload: email })]),
+						createApiClient(target.urls, 'unknown').pullRecords(),
+					]);
+					expect([push.body.results[0].status, refusal.status]).toEqual([200, 401]);
+					baseUpdatedAt = push.body.results[0].updatedAt;
+				}
+				const { rows } = (await pullRecords()).body;
+				expect(rows).toMatchObject([{ payload: email, updatedAt: baseUpdatedAt }]);
+			}),
+		);
 	});
 
 	it("does not accept one address's mailed proof for another's request", async () => {

@@ -24,7 +24,7 @@ export async function spawnServer(
 	for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (log += chunk));
 	const url = await new Promise<string>((resolve, reject) => {
 		child.stdout.on('data', function checkReadiness() {
-			const url = /"url":"([^"]+)","msg":"Yestern is ready"/.exec(log)?.[1];
+			const url = /"url":"([^"]+)","msg":"\w+ is ready"/.exec(log)?.[1];
 			if (!url) return;
 			child.stdout.off('data', checkReadiness);
 			resolve(url);

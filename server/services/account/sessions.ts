@@ -4,6 +4,7 @@ import { ApiError } from '@common/api/errors';
 import { FRESH_SESSION_MS } from '@common/api/limits';
 
 import type { ServerContext } from '../../context';
+import type { Queryable } from '../../db/pool';
 import { generateSecret, hashSecret } from '../secrets';
 import { getAccountRow, SYNC_STATE_COLUMNS } from './users';
 import type { SyncState } from './users';
@@ -32,15 +33,30 @@ export async function createSession(
 	return { token, user };
 }
 
-const AUTHENTICATE_SQL = `
-	SELECT sessions.id, user_id AS "userId", sessions.created_at AS "createdAt",
-		last_seen_at AS "lastSeenAt", ${SYNC_STATE_COLUMNS}
-	FROM sessions JOIN users ON users.id = user_id WHERE token_hash = $1`;
+const FIND_SESSIONS_SQL = `
+	SELECT found.* FROM json_array_elements_text($1) WITH ORDINALITY LEFT JOIN LATERAL (
+		SELECT sessions.id, user_id AS "userId", sessions.created_at AS "createdAt",
+			last_seen_at AS "lastSeenAt", ${SYNC_STATE_COLUMNS}
+		FROM sessions JOIN users ON users.id = user_id WHERE token_hash = decode(value, 'hex') LIMIT 1
+	) AS found ON true
+	ORDER BY ordinality`;
+
+/** Returns, for each token, a list of its one session or none. */
+export async function findSessions(
+	database: Queryable,
+	tokens: readonly string[],
+): Promise<Session[][]> {
+	const { rows } = await database.query<Session | { id: null }>({
+		name: 'find-sessions',
+		text: FIND_SESSIONS_SQL,
+		values: [JSON.stringify(tokens.map((token) => hashSecret(token).toString('hex')))],
+	});
+	return rows.map((row) => (row.id === null ? [] : [row]));
+}
 
 export async function authenticateToken(context: ServerContext, token: string): Promise<Session> {
-	const { pool } = context;
-	const query = { name: 'authenticate', text: AUTHENTICATE_SQL, values: [hashSecret(token)] };
-	const session = getAccountRow(await pool.query<Session>(query));
+	const { pool, batchedQueries } = context;
+	const session = getAccountRow({ rows: await batchedQueries.sessions.load(token) });
 	const now = context.getTime();
 	if (now - session.lastSeenAt >= LAST_SEEN_RESOLUTION_MS) {
 		await pool.query('UPDATE sessions SET last_seen_at = $2 WHERE id = $1', [session.id, now]);

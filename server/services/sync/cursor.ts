@@ -23,6 +23,8 @@ export function createUnknownCursorError(): ApiError {
 	);
 }
 
-/** SQL condition on a `users` row: the cursor's write id, in `$2`, is in the account's history. */
-export const IS_CURSOR_VALID_SQL = `($2::uuid IS NULL OR $2 = users.last_write_id
-	OR EXISTS (SELECT FROM write_log WHERE user_id = $1 AND write_id = $2))`;
+/** SQL that is true if `writeId` is null or in the history of `userId`. Both are SQL expressions. */
+export function getCursorCondition(userId: string, writeId: string): string {
+	return `(${writeId} IS NULL OR ${writeId} = (SELECT last_write_id FROM users WHERE id = ${userId})
+		OR (SELECT true FROM write_log WHERE user_id = ${userId} AND write_id = ${writeId}))`;
+}

@@ -4,21 +4,21 @@ import type { PullQuery, PullResponse, RecordRow } from '@common/api/sync';
 import type { ServerContext } from '../../context';
 import type { Session } from '../account/sessions';
 import { getAccountRow } from '../account/users';
-import { createUnknownCursorError, formatCursor, IS_CURSOR_VALID_SQL, parseCursor } from './cursor';
+import { createUnknownCursorError, formatCursor, getCursorCondition, parseCursor } from './cursor';
 
 interface AccountColumns {
 	readonly accountKeyId: string | null;
 	readonly lastWriteId: string;
 	readonly lastUpdatedAt: number;
 	readonly recordCount: number;
-	readonly isCursorValid: boolean;
+	readonly isCursorValid: boolean | null;
 }
 
 // One statement, so that the rows and the cursor come from one snapshot.
 const SELECT_PAGE_SQL = `
 	SELECT users.key_id AS "accountKeyId", last_write_id AS "lastWriteId",
 		last_updated_at AS "lastUpdatedAt", record_count AS "recordCount",
-		${IS_CURSOR_VALID_SQL} AS "isCursorValid",
+		${getCursorCondition('$1', '$2::uuid')} AS "isCursorValid",
 		page.id, updated_at AS "updatedAt", write_id AS "writeId", format_version AS "formatVersion",
 		page.key_id AS "keyId", convert_from(payload, 'UTF8') AS payload
 	FROM users LEFT JOIN (

@@ -1,39 +1,41 @@
 import { randomUUID } from 'node:crypto';
 
+import { sumBy } from 'es-toolkit';
+
 import { PHOTO_GRACE_PERIOD_MS } from '@common/api/limits';
-import type { PushRequest, PushResponse } from '@common/api/sync';
+import type { PushRequest, PushResponse, RecordWrite } from '@common/api/sync';
 
 import type { ServerContext } from '../../context';
 import { runTransaction } from '../../db/pool';
-import type { Queryable } from '../../db/pool';
+import type { Session } from '../account/sessions';
 import { lockAccount } from '../account/users';
 import type { SyncState } from '../account/users';
 import { deleteExpiredPhotos, setPhotoExpiry } from '../photos/expiry';
 import { removeOrphanFiles } from '../photos/orphan-files';
-import { parseCursor } from './cursor';
-import { applyWritePlan, selectStoredRecords } from './record-statements';
+import { createUnknownCursorError, parseCursor } from './cursor';
+import { applyPushes, lookUpRecords } from './record-statements';
+import type { PlannedPush, RecordLookup, RecordLookupResult } from './record-statements';
 import { planWrites } from './write-plan';
 import type { WritePlan } from './write-plan';
 
-interface Push extends PushRequest {
-	readonly userId: string;
-	readonly writeId: string;
-}
+/** A larger push gets its own statement, so that it delays no other account. */
+const MAX_BATCHED_PUSH_BYTES = 64 * 1024;
 
-async function planPush(
+function planPush(
 	context: ServerContext,
-	database: Queryable,
-	{ userId, cursor, records }: Push,
+	userId: string,
+	writes: readonly RecordWrite[],
 	state: SyncState,
-): Promise<WritePlan> {
-	const recordIds = records.map((record) => record.id);
-	const cursorWriteId = parseCursor(cursor).writeId;
-	return planWrites(records, {
+	lookupResult: RecordLookupResult | undefined,
+): PlannedPush {
+	if (!lookupResult?.isCursorValid) throw createUnknownCursorError();
+	const plan = planWrites(writes, {
 		state,
-		storedRecords: await selectStoredRecords(database, userId, cursorWriteId, recordIds),
+		storedRecords: new Map(lookupResult.records?.map((record) => [record.id, record])),
 		clientLimits: { quotaBytes: context.config.accountQuotaBytes },
 		now: context.getTime(),
 	});
+	return { userId, writeId: randomUUID(), state, plan };
 }
 
 function hasPhotoChanges(plan: WritePlan): boolean {
@@ -43,22 +45,33 @@ function hasPhotoChanges(plan: WritePlan): boolean {
 /** The common case needs no transaction. Returns undefined if it wrote nothing. */
 async function pushOptimistically(
 	context: ServerContext,
-	push: Push,
+	lookup: RecordLookup,
+	writes: readonly RecordWrite[],
 	state: SyncState,
-): Promise<WritePlan | undefined> {
-	const plan = await planPush(context, context.pool, push, state);
-	if (plan.acceptedWrites.length === 0 || hasPhotoChanges(plan)) return undefined;
-	const isApplied = await applyWritePlan(context.pool, push.userId, state, plan, push.writeId);
-	return isApplied ? plan : undefined;
+): Promise<PlannedPush | undefined> {
+	const { recordLookups, pushes } = context.batchedQueries;
+	const push = planPush(context, lookup.userId, writes, state, await recordLookups.load(lookup));
+	const byteCount = sumBy(push.plan.acceptedWrites, (write) => write.byteCount);
+	if (byteCount === 0 || hasPhotoChanges(push.plan)) return undefined;
+	const [isApplied] =
+		byteCount > MAX_BATCHED_PUSH_BYTES
+			? await applyPushes(context.pool, [push])
+			: [await pushes.load(push)];
+	return isApplied ? push : undefined;
 }
 
-function pushUnderLock(context: ServerContext, push: Push): Promise<WritePlan> {
-	const { userId, writeId } = push;
+function pushUnderLock(
+	context: ServerContext,
+	lookup: RecordLookup,
+	writes: readonly RecordWrite[],
+): Promise<PlannedPush> {
+	const { userId } = lookup;
 	return runTransaction(context.pool, async (client) => {
 		const state = await lockAccount(client, userId);
-		const plan = await planPush(context, client, push, state);
-		if (plan.acceptedWrites.length > 0)
-			await applyWritePlan(client, userId, state, plan, writeId);
+		const [lookupResult] = await lookUpRecords(client, [lookup]);
+		const push = planPush(context, userId, writes, state, lookupResult);
+		const { plan } = push;
+		if (plan.acceptedWrites.length > 0) await applyPushes(client, [push]);
 		if (hasPhotoChanges(plan)) {
 			const now = context.getTime();
 			await setPhotoExpiry(
@@ -70,28 +83,23 @@ function pushUnderLock(context: ServerContext, push: Push): Promise<WritePlan> {
 			await setPhotoExpiry(client, userId, plan.purgedPhotoIds, now);
 			await deleteExpiredPhotos(client, userId, now);
 		}
-		return plan;
+		return push;
 	});
 }
 
-/** `expectedState` is a recent SyncState of the account. A stale one costs a retry and no more. */
 export async function pushRecords(
 	context: ServerContext,
-	userId: string,
-	request: PushRequest,
-	expectedState?: SyncState,
+	session: Session,
+	{ cursor, records }: PushRequest,
 ): Promise<PushResponse> {
-	const push = {
-		userId,
-		writeId: randomUUID(),
-		cursor: request.cursor,
-		records: request.records,
-	};
-	const plan =
-		(expectedState && (await pushOptimistically(context, push, expectedState))) ??
-		(await pushUnderLock(context, push));
+	const { userId } = session;
+	const recordIds = records.map((record) => record.id);
+	const lookup = { userId, cursorWriteId: parseCursor(cursor).writeId, recordIds };
+	const { plan, writeId } =
+		(await pushOptimistically(context, lookup, records, session)) ??
+		(await pushUnderLock(context, lookup, records));
 	if (plan.acceptedWrites.length === 0) return { writeId: null, results: plan.results };
 	context.changeNotifier.publishChange(userId);
 	if (hasPhotoChanges(plan)) await removeOrphanFiles(context, userId);
-	return { writeId: push.writeId, results: plan.results };
+	return { writeId, results: plan.results };
 }

@@ -1,123 +1,141 @@
 import { sumBy } from 'es-toolkit';
 
 import type { Queryable } from '../../db/pool';
-import { getAccountRow } from '../account/users';
 import type { SyncState } from '../account/users';
-import { createUnknownCursorError, IS_CURSOR_VALID_SQL } from './cursor';
+import { getCursorCondition } from './cursor';
 import { isDeletion } from './write-plan';
-import type { AcceptedWrite, StoredRecordInfo, WritePlan } from './write-plan';
+import type { StoredRecordInfo, WritePlan } from './write-plan';
 
-/** Array literal of values that need no quoting: numbers, booleans and validated UUIDs. */
-function formatArray(values: readonly (string | number | boolean)[]): string {
-	return `{${values.join(',')}}`;
+// Each statement serves any number of pushes, from any accounts. Parameters are JSON because
+// PostgreSQL plans a statement again for every execution if it can see the length of an array.
+
+export interface RecordLookup {
+	readonly userId: string;
+	readonly cursorWriteId: string | null;
+	readonly recordIds: readonly string[];
 }
 
-// LIMIT keeps the lateral subquery an index lookup per id, whatever the table's statistics say.
-const SELECT_STORED_SQL = `
-	SELECT ${IS_CURSOR_VALID_SQL} AS "isCursorValid", (
-		SELECT json_agg(stored) FROM unnest($3::uuid[]) AS requested (id), LATERAL (
+export interface RecordLookupResult {
+	readonly isCursorValid: boolean | null;
+	readonly records: (StoredRecordInfo & { id: string })[] | null;
+}
+
+// LIMIT keeps the lateral subquery one index lookup for each id.
+const LOOK_UP_RECORDS_SQL = `
+	SELECT ${getCursorCondition('"userId"', '"cursorWriteId"')} AS "isCursorValid", (
+		SELECT json_agg(stored) FROM unnest("recordIds") AS requested (id), LATERAL (
 			SELECT id, updated_at AS "updatedAt", byte_count AS "byteCount", photo_ids AS "photoIds"
-			FROM records WHERE user_id = $1 AND id = requested.id LIMIT 1
+			FROM records WHERE user_id = "userId" AND id = requested.id LIMIT 1
 		) AS stored
 	) AS records
-	FROM users WHERE id = $1`;
+	FROM ROWS FROM (json_to_recordset($1) AS ("userId" uuid, "cursorWriteId" uuid, "recordIds" uuid[]))
+		WITH ORDINALITY
+	ORDER BY ordinality`;
 
-/** Throws `unknown_cursor` unless `cursorWriteId` is null or in the account's history. */
-export async function selectStoredRecords(
+export async function lookUpRecords(
 	database: Queryable,
-	userId: string,
-	cursorWriteId: string | null,
-	recordIds: readonly string[],
-): Promise<Map<string, StoredRecordInfo>> {
-	const { isCursorValid, records } = getAccountRow(
-		await database.query<{
-			isCursorValid: boolean;
-			records: (StoredRecordInfo & { id: string })[] | null;
-		}>({
-			name: 'select-stored-records',
-			text: SELECT_STORED_SQL,
-			values: [userId, cursorWriteId, formatArray(recordIds)],
+	lookups: readonly RecordLookup[],
+): Promise<RecordLookupResult[]> {
+	const { rows } = await database.query<RecordLookupResult>({
+		name: 'look-up-records',
+		text: LOOK_UP_RECORDS_SQL,
+		values: [JSON.stringify(lookups)],
+	});
+	return rows;
+}
+
+export interface PlannedPush {
+	readonly userId: string;
+	readonly writeId: string;
+	/** The state that `plan` was computed from. */
+	readonly state: SyncState;
+	readonly plan: WritePlan;
+}
+
+function countPayloadBytes({ plan }: PlannedPush): number {
+	return sumBy(plan.acceptedWrites, (write) => write.payloadByteCount);
+}
+
+/** The payloads form one binary parameter, which needs no escaping or parsing. */
+function encodePushes(pushes: readonly PlannedPush[]): [string, string, Buffer] {
+	const accounts = pushes.map(({ userId, writeId, state, plan }) => ({
+		user_id: userId,
+		write_id: writeId,
+		expected_write_id: state.lastWriteId,
+		expected_key_id: state.keyId,
+		expected_bytes: state.usedBytes,
+		written_at: plan.lastUpdatedAt,
+		new_bytes: plan.usedBytes,
+		added_count: plan.addedRecordCount,
+	}));
+	const payloads = Buffer.allocUnsafe(sumBy(pushes, countPayloadBytes));
+	let offset = 0;
+	const records = pushes.flatMap(({ writeId, plan }) =>
+		plan.acceptedWrites.map(({ write, updatedAt, byteCount, payloadByteCount }) => {
+			offset += payloads.write(write.payload, offset);
+			return {
+				write_id: writeId,
+				id: write.id,
+				updated_at: updatedAt,
+				byte_count: byteCount,
+				format_version: write.formatVersion,
+				is_deleted: isDeletion(write),
+				key_id: write.keyId,
+				photo_ids: write.photoIds.length > 0 ? write.photoIds : null,
+				tombstone: write.tombstone,
+				payload_offset: offset - payloadByteCount,
+				payload_length: payloadByteCount,
+			};
 		}),
 	);
-	if (!isCursorValid) throw createUnknownCursorError();
-	return new Map(records?.map((record) => [record.id, record]));
+	return [JSON.stringify(accounts), JSON.stringify(records), payloads];
 }
 
-/** One binary parameter for all payloads avoids the escaping and parsing of an array literal. */
-function concatenatePayloads(writes: readonly AcceptedWrite[]) {
-	const buffer = Buffer.allocUnsafe(sumBy(writes, (write) => write.payloadByteCount));
-	const offsets: number[] = [];
-	let offset = 0;
-	for (const { write } of writes) {
-		offsets.push(offset);
-		offset += buffer.write(write.payload, offset);
-	}
-	return { buffer, offsets };
-}
-
-const APPLY_PLAN_SQL = `
-	WITH account AS (
-		UPDATE users SET last_write_id = $5, last_updated_at = $6, used_bytes = $7,
-			record_count = record_count + $8
-		WHERE id = $1 AND last_write_id = $2 AND key_id IS NOT DISTINCT FROM $3 AND used_bytes = $4
-		RETURNING id
+// SKIP LOCKED: a busy account neither delays the others nor deadlocks with another statement.
+const APPLY_PUSHES_SQL = `
+	WITH push AS MATERIALIZED (
+		SELECT * FROM json_to_recordset($1) AS (user_id uuid, write_id uuid, expected_write_id uuid,
+			expected_key_id text, expected_bytes bigint, written_at bigint, new_bytes bigint, added_count int),
+		LATERAL (SELECT FROM users WHERE id = user_id FOR NO KEY UPDATE SKIP LOCKED) AS locked
+	), accepted AS (
+		UPDATE users SET last_write_id = write_id, last_updated_at = written_at, used_bytes = new_bytes,
+			record_count = record_count + added_count
+		FROM push WHERE id = user_id AND last_write_id = expected_write_id
+			AND key_id IS NOT DISTINCT FROM expected_key_id AND used_bytes = expected_bytes
+		RETURNING user_id, write_id, expected_write_id, written_at
 	), logged AS (
-		INSERT INTO write_log (user_id, write_id, superseded_at) SELECT id, $2, $6 FROM account
+		INSERT INTO write_log (user_id, write_id, superseded_at)
+		SELECT user_id, expected_write_id, written_at FROM accepted
+	), written AS (
+		INSERT INTO records (user_id, id, updated_at, write_id, byte_count, format_version, is_deleted,
+			key_id, photo_ids, tombstone, payload)
+		SELECT user_id, id, updated_at, write_id, byte_count, format_version, is_deleted,
+			key_id, photo_ids, convert_to(tombstone, 'UTF8'),
+			substring($3::bytea FROM payload_offset + 1 FOR payload_length)
+		FROM accepted JOIN json_to_recordset($2) AS record (write_id uuid, id uuid, updated_at bigint,
+			byte_count int, format_version smallint, is_deleted boolean, key_id text, photo_ids uuid[],
+			tombstone text, payload_offset int, payload_length int) USING (write_id)
+		ON CONFLICT (user_id, id) DO UPDATE SET updated_at = excluded.updated_at,
+			write_id = excluded.write_id, byte_count = excluded.byte_count,
+			format_version = excluded.format_version, is_deleted = excluded.is_deleted,
+			key_id = excluded.key_id, photo_ids = excluded.photo_ids,
+			tombstone = excluded.tombstone, payload = excluded.payload
 	)
-	INSERT INTO records (user_id, id, updated_at, write_id, byte_count, format_version, is_deleted,
-		key_id, photo_ids, tombstone, payload)
-	SELECT account.id, batch.id, updated_at, $5, byte_count, format_version, is_deleted,
-		key_id, photo_ids::uuid[], convert_to(tombstone, 'UTF8'),
-		substring($9::bytea FROM payload_offset + 1 FOR payload_length)
-	FROM account, unnest($10::int[], $11::int[], $12::uuid[], $13::bigint[], $14::int[],
-		$15::smallint[], $16::boolean[], $17::text[], $18::text[], $19::text[])
-		AS batch (payload_offset, payload_length, id, updated_at, byte_count,
-			format_version, is_deleted, photo_ids, tombstone, key_id)
-	ON CONFLICT (user_id, id) DO UPDATE SET updated_at = excluded.updated_at,
-		write_id = excluded.write_id, byte_count = excluded.byte_count,
-		format_version = excluded.format_version, is_deleted = excluded.is_deleted,
-		key_id = excluded.key_id, photo_ids = excluded.photo_ids,
-		tombstone = excluded.tombstone, payload = excluded.payload`;
+	SELECT write_id AS "writeId" FROM accepted`;
 
 /**
- * Writes `plan` in one statement, under the lock on the user's row. Returns false, having written
- * nothing, if the account no longer has the `state` that the plan was computed from.
+ * Writes each push atomically, under the lock on its user's row. A result is false, and nothing of
+ * that push is written, if another transaction holds the lock or the account's state has changed.
  */
-export async function applyWritePlan(
+export async function applyPushes(
 	database: Queryable,
-	userId: string,
-	state: SyncState,
-	plan: WritePlan,
-	writeId: string,
-): Promise<boolean> {
-	const writes = plan.acceptedWrites;
-	const payloads = concatenatePayloads(writes);
-	const { rowCount } = await database.query({
-		name: 'apply-write-plan',
-		text: APPLY_PLAN_SQL,
-		values: [
-			userId,
-			state.lastWriteId,
-			state.keyId,
-			state.usedBytes,
-			writeId,
-			plan.lastUpdatedAt,
-			plan.usedBytes,
-			plan.addedRecordCount,
-			payloads.buffer,
-			formatArray(payloads.offsets),
-			formatArray(writes.map(({ payloadByteCount }) => payloadByteCount)),
-			formatArray(writes.map(({ write }) => write.id)),
-			formatArray(writes.map(({ updatedAt }) => updatedAt)),
-			formatArray(writes.map(({ byteCount }) => byteCount)),
-			formatArray(writes.map(({ write }) => write.formatVersion)),
-			formatArray(writes.map(({ write }) => isDeletion(write))),
-			writes.map(({ write }) =>
-				write.photoIds.length > 0 ? formatArray(write.photoIds) : null,
-			),
-			writes.map(({ write }) => write.tombstone),
-			writes.map(({ write }) => write.keyId),
-		],
+	pushes: readonly PlannedPush[],
+): Promise<boolean[]> {
+	const { rows } = await database.query<{ writeId: string }>({
+		name: 'apply-pushes',
+		text: APPLY_PUSHES_SQL,
+		values: encodePushes(pushes),
 	});
-	return rowCount !== 0;
+	const acceptedIds = new Set(rows.map((row) => row.writeId));
+	return pushes.map((push) => acceptedIds.has(push.writeId));
 }
