@@ -4,11 +4,15 @@ import { deviceAdapters } from '@/platform/adapters';
 import type { Adapters } from '@/platform/adapters/types';
 import { Root } from '@/root';
 
+import { fakeActivitySource, fakeMusicSource, fakeStepSource } from './context-sources';
 import { DeveloperMenu } from './developer-menu';
 
 /** The real adapters, with stand-ins for what a development machine lacks. */
 const adapters: Adapters = {
 	...deviceAdapters,
+	activitySource: deviceAdapters.activitySource ?? fakeActivitySource,
+	musicSource: fakeMusicSource,
+	stepSource: deviceAdapters.stepSource ?? fakeStepSource,
 };
 
 registerRootComponent(() => (

@@ -1,6 +1,7 @@
 import { type Href, router } from 'expo-router';
 import { useCallback } from 'react';
 
+import { captureContext } from '@/services/context/capture';
 import { createDraft } from '@/services/entry/editor-session';
 import { editorPrefills } from '@/stores/editor-prefills';
 import { useLayoutStore } from '@/stores/layout-store';
@@ -8,7 +9,7 @@ import { showErrorToast } from '@/stores/toast';
 import { fromLocalDateTime, getDeviceTimeZone, toLocalDateTime } from '@common/time-zone';
 
 import { useIsWideLayout } from './use-layout';
-import { useOpenJournal } from './use-runtime';
+import { useRuntime } from './use-runtime';
 
 export function navigateBack(): void {
 	if (router.canGoBack()) router.back();
@@ -38,10 +39,10 @@ export function navigateToEditor(entryId: string): void {
 
 /** Returns a function that stores a draft, dated now or at this time on `localDay`, and returns its id. */
 export function useDraftCreator() {
-	const journal = useOpenJournal();
+	const { journal, adapters } = useRuntime();
 	const source = useIsWideLayout() ? 'tablet' : 'phone';
 	return useCallback(
-		(localDay?: string) => {
+		async (localDay?: string) => {
 			const timeZone = getDeviceTimeZone();
 			const now = journal.getTime();
 			const [today, timeOfDay] = toLocalDateTime(now, timeZone).split('T');
@@ -49,9 +50,12 @@ export function useDraftCreator() {
 				localDay && localDay !== today
 					? fromLocalDateTime(`${localDay}T${timeOfDay}`, timeZone)
 					: now;
-			return createDraft(journal, { date: { createdAt, timeZone }, source });
+			const date = { createdAt, timeZone };
+			const entryId = await createDraft(journal, { date, source });
+			if (createdAt === now) void captureContext(journal, adapters, entryId, date);
+			return entryId;
 		},
-		[journal, source],
+		[journal, adapters, source],
 	);
 }
 

@@ -1,6 +1,7 @@
 import { startIdleIndexing } from '@/services/search/indexer';
 
 import { startAccountLoading } from './account-loading';
+import { startContextCompletion } from './context-completion';
 import { startPreferenceLoading } from './preference-loading';
 import { startQueryInvalidation } from './query-invalidation';
 import type { RuntimeTask } from './types';
@@ -11,4 +12,5 @@ export const RUNTIME_TASKS: readonly RuntimeTask[] = [
 	startPreferenceLoading,
 	startAccountLoading,
 	({ journal }) => startIdleIndexing(journal),
+	startContextCompletion,
 ];

@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 
 import { useEntryFont } from '@/hooks/use-entry-font';
+import { locale } from '@/platform/locale';
 import { useLayoutStore } from '@/stores/layout-store';
 import type { EntryListItem } from '@/types/entry';
 import { formatInstant } from '@/utils/format-date';
+import { formatWeather } from '@common/context-format';
 
 import { useHasDetailPane } from '../layout/panes';
 import { CARD_CLASS_NAME } from '../ui/card';
@@ -57,6 +59,7 @@ function EntryDetails({ entry }: Pick<EntryRowProps, 'entry'>) {
 	const details = [
 		formatInstant(entry.createdAt, 'time', entry.timeZone),
 		entry.placeName,
+		formatWeather(entry, locale),
 		entry.tags
 			.slice(0, MAX_VISIBLE_TAGS)
 			.map((tag) => `#${tag}`)

@@ -7,6 +7,8 @@ export const ENTRY_KIND = 'entry';
 export const TAG_FIELD_PREFIX = 'tag:';
 /** Each photo is the field `photo:<id>`; null once it is removed. */
 export const PHOTO_FIELD_PREFIX = 'photo:';
+/** Reads as absent. Unlike null, which means removed, it lets a place or weather be looked up again. */
+export const INVALIDATED_VALUE = 'invalidated';
 
 export const MIN_ENTRY_TIME = Date.UTC(1000, 0, 2);
 export const MAX_ENTRY_TIME = Date.UTC(9999, 11, 30);

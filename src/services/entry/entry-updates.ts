@@ -16,6 +16,7 @@ import type { RecordUpdate } from '../record/record-store';
 import {
 	type EntryFields,
 	FIELD_SCHEMAS,
+	INVALIDATED_VALUE,
 	PHOTO_FIELD_PREFIX,
 	toPhotoFields,
 	toTagFields,
@@ -23,7 +24,7 @@ import {
 import { readEntryContent, readPhotos } from './read-entry';
 
 /** Captured values that describe the day of writing, not a day chosen later. */
-const DAY_DEPENDENT_FIELDS = ['weather', 'steps', 'activity', 'music'] as const;
+const DAY_DEPENDENT_FIELDS = ['steps', 'activity', 'music'] as const;
 
 function editFields(values: Readonly<Record<string, unknown>>): RecordUpdate {
 	return (state, author) => setFields(state, author, { updatedAt: author.time, ...values });
@@ -40,15 +41,17 @@ export function backfillEntryFields(values: EntryFields): RecordUpdate {
 export function setEntryDate(entryDate: EntryDate): RecordUpdate {
 	const date = FIELD_SCHEMAS.date.parse(entryDate);
 	return (state, author) => {
-		const isSameDay =
-			readEntryContent(state).localDay === toLocalDay(date.createdAt, date.timeZone);
-		const staleNames = isSameDay
-			? []
-			: DAY_DEPENDENT_FIELDS.filter((name) => !isSetByWriter(state, name));
-		return editFields({ date, ...Object.fromEntries(staleNames.map((name) => [name, null])) })(
-			state,
-			author,
-		);
+		const { localDay, context } = readEntryContent(state);
+		if (localDay === toLocalDay(date.createdAt, date.timeZone))
+			return editFields({ date })(state, author);
+		const staleNames = DAY_DEPENDENT_FIELDS.filter((name) => !isSetByWriter(state, name));
+		const isWeatherStale =
+			!isSetByWriter(state, 'weather') || context.weatherSource === 'climate';
+		return editFields({
+			date,
+			...Object.fromEntries(staleNames.map((name) => [name, null])),
+			weather: isWeatherStale ? INVALIDATED_VALUE : undefined,
+		})(state, author);
 	};
 }
 
