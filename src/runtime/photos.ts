@@ -1,0 +1,50 @@
+import type { Adapters } from '@/platform/adapters/types';
+import type { Journal } from '@/services/journal';
+import { createPhotoLibrary, type PhotoLibrary } from '@/services/photo/photo-library';
+import { createPhotoRemote } from '@/services/photo/photo-remote';
+import { startPhotoWorkers } from '@/services/photo/photo-workers';
+import { type AccountState, apiClient, canSync, useAccountStore } from '@/stores/account-store';
+
+import type { Runtime, StopTask } from './types';
+
+/** Aborts the transfers that began under an earlier account, key or sync mode. */
+let connectionController = new AbortController();
+
+function resetConnection(): void {
+	connectionController.abort();
+	connectionController = new AbortController();
+}
+
+function isSameConnection(left: AccountState, right: AccountState): boolean {
+	return (
+		canSync(left) === canSync(right) &&
+		left.token === right.token &&
+		left.cipher?.keyId === right.cipher?.keyId
+	);
+}
+
+export function openPhotoLibrary(adapters: Adapters, journal: Journal): PhotoLibrary {
+	const { photoFiles: files, imageCodec: codec } = adapters;
+	const getRemote = async () => {
+		const account = useAccountStore.getState();
+		if (!canSync(account)) return null;
+		const { signal } = connectionController;
+		return createPhotoRemote({ api: apiClient, cipher: account.cipher, files, signal });
+	};
+	return createPhotoLibrary({ journal, files, codec, getRemote });
+}
+
+export function startPhotoTasks({ photoLibrary, adapters }: Runtime): StopTask {
+	const controller = new AbortController();
+	const wakeTransfers = startPhotoWorkers(photoLibrary, adapters.network, controller.signal);
+	const unsubscribe = useAccountStore.subscribe((account, previousAccount) => {
+		if (isSameConnection(account, previousAccount)) return;
+		resetConnection();
+		wakeTransfers();
+	});
+	return () => {
+		unsubscribe();
+		controller.abort();
+		resetConnection();
+	};
+}
