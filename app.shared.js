@@ -68,6 +68,14 @@ exports.createAppConfig = (root) => ({
 				androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY,
 			},
 		],
+		[
+			'expo-image-picker',
+			{
+				photosPermission: 'Yestern adds the photos that you choose to your entries.',
+				cameraPermission: 'Yestern uses the camera when you take a photo for an entry.',
+				microphonePermission: false,
+			},
+		],
 		'expo-font',
 		'expo-localization',
 	],

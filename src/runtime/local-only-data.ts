@@ -2,6 +2,7 @@ import { countPendingEntries, countStoredEntries } from '@/services/sync/sync-co
 import { isSignedIn, useAccountStore } from '@/stores/account-store';
 import { formatCount } from '@/utils/format-number';
 
+import { listLocalOnlyPhotos } from './local-only-photos';
 import type { Runtime } from './types';
 
 /**
@@ -18,7 +19,7 @@ const listLocalOnlyEntries: LocalOnlyDataSource = async ({ journal }, hasSession
 	return entryCount > 0 ? [formatCount(entryCount, 'entry', 'entries')] : [];
 };
 
-const SOURCES: readonly LocalOnlyDataSource[] = [listLocalOnlyEntries];
+const SOURCES: readonly LocalOnlyDataSource[] = [listLocalOnlyEntries, listLocalOnlyPhotos];
 
 export async function listLocalOnlyData(runtime: Runtime): Promise<string[]> {
 	const hasSession = isSignedIn(useAccountStore.getState());

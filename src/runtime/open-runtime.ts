@@ -6,6 +6,7 @@ import type { Adapters } from '@/platform/adapters/types';
 import { recoverStoredDrafts } from '@/services/entry/draft-recovery';
 import { createJournal } from '@/services/journal';
 
+import { openPhotoLibrary } from './photos';
 import { RUNTIME_TASKS } from './tasks';
 import type { Runtime, StopTask } from './types';
 
@@ -33,7 +34,8 @@ export async function openRuntime(
 			mutations: { networkMode: 'always' },
 		},
 	});
-	const runtime = { adapters, journal, queryClient };
+	const photoLibrary = openPhotoLibrary(adapters, journal);
+	const runtime = { adapters, journal, photoLibrary, queryClient };
 	const stopFunctions: StopTask[] = [];
 	const close = async () => {
 		for (const stopTask of stopFunctions) stopTask();

@@ -2,6 +2,7 @@ import { startIdleIndexing } from '@/services/search/indexer';
 
 import { startAccountLoading } from './account-loading';
 import { startContextCompletion } from './context-completion';
+import { startPhotoTasks } from './photos';
 import { startPreferenceLoading } from './preference-loading';
 import { startQueryInvalidation } from './query-invalidation';
 import type { RuntimeTask } from './types';
@@ -13,4 +14,5 @@ export const RUNTIME_TASKS: readonly RuntimeTask[] = [
 	startAccountLoading,
 	({ journal }) => startIdleIndexing(journal),
 	startContextCompletion,
+	startPhotoTasks,
 ];

@@ -36,6 +36,8 @@ export interface EntryContext {
 
 export interface PhotoExif {
 	readonly takenAt?: number;
+	/** Milliseconds by which the camera's clock was ahead of UTC. */
+	readonly utcOffset?: number;
 	readonly camera?: string;
 	readonly lat?: number;
 	readonly lng?: number;

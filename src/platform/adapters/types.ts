@@ -1,9 +1,12 @@
 import type { DraftStore } from '../draft-store/types';
+import type { ImageCodec } from '../image-codec/types';
 import type { Lifecycle } from '../lifecycle/types';
 import type { LocationSource } from '../location/types';
 import type { ActivitySource, StepSource } from '../motion/types';
 import type { MusicSource } from '../music/types';
 import type { Network } from '../network/types';
+import type { PhotoFiles } from '../photo-files/types';
+import type { PhotoPicker } from '../photo-picker/types';
 import type { SecretStore } from '../secret-store/types';
 import type { SqliteDriver } from '../sqlite/types';
 
@@ -12,12 +15,15 @@ export interface Adapters {
 	readonly draftStore: DraftStore | null;
 	/** Returns a random UUID. */
 	readonly generateId: () => string;
+	readonly imageCodec: ImageCodec;
 	readonly lifecycle: Lifecycle;
 	readonly activitySource: ActivitySource | null;
 	readonly locationSource: LocationSource;
 	readonly musicSource: MusicSource;
 	readonly stepSource: StepSource | null;
 	readonly network: Network;
+	readonly photoFiles: PhotoFiles;
+	readonly photoPicker: PhotoPicker;
 	readonly secretStore: SecretStore;
 	readonly sqliteDriver: SqliteDriver;
 }

@@ -18,7 +18,13 @@ export const photoFieldSchema = z.object({
 	width: z.number(),
 	height: z.number(),
 	exif: z
-		.object({ takenAt: z.number(), camera: z.string(), lat: z.number(), lng: z.number() })
+		.object({
+			takenAt: z.number(),
+			utcOffset: z.number(),
+			camera: z.string(),
+			lat: z.number(),
+			lng: z.number(),
+		})
 		.partial(),
 });
 
