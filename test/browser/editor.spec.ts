@@ -40,6 +40,14 @@ test('the format bar, shortcuts and lists keep the caret and undo', async ({ pag
 	await expect(field).toHaveValue('- a **good**\n- milk\n\ndone');
 	await getButton(page, 'Exit full screen').click();
 	await expect(page.getByText('4 words')).toBeVisible();
+
+	const lines = '<b>a</b>  &amp;\n'.repeat(50);
+	await field.fill(lines);
+	await page.keyboard.press('Control+a');
+	await getButton(page, 'List').click();
+	await expect(field).toHaveValue(lines.replaceAll('<b>', '- <b>'));
+	await page.keyboard.press('Control+z');
+	await expect(field).toHaveValue(lines);
 });
 
 test('a paste past the limit is refused whole', async ({ page, context }) => {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Share } from 'react-native';
+import { Linking, Share, TextInput } from 'react-native';
 
 import { loadEntry } from '@/services/entry/entry-store';
 
@@ -21,6 +21,7 @@ it('formats, continues a list, undoes, refuses a long paste and saves on close',
 	selectRange(field, 2, 6);
 	await pressControl('Bold');
 	expect(field).toHaveDisplayValue('- **milk**');
+	expect(TextInput.prototype.setSelection).toHaveBeenLastCalledWith(4, 8);
 
 	selectRange(field, 10);
 	fireEvent.changeText(field, '- **milk**\n');

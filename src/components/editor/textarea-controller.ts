@@ -1,3 +1,5 @@
+import { escape } from 'es-toolkit/string';
+
 import { MAX_ENTRY_LENGTH } from '@/constants/limits';
 import { toggleBold, toggleItalic } from '@/services/editor/emphasis';
 import { continueList } from '@/services/editor/line-prefix';
@@ -5,6 +7,8 @@ import { toggleLink } from '@/services/editor/link';
 import { applyTextEdit, computeTextEdit, type TextCommand } from '@/services/editor/text-edit';
 
 import type { EntryTextFieldProps, TextFieldHandle } from './text-field-props';
+
+const MAX_TYPED_LINE_COUNT = 20;
 
 const COMMANDS_BY_KEY: Readonly<Record<string, TextCommand>> = {
 	b: toggleBold,
@@ -20,6 +24,14 @@ function findShortcutCommand(event: KeyboardEvent): TextCommand | undefined {
 	// A layout without Latin letters is matched by key position.
 	const letter = /^[ -~]$/.test(event.key) ? event.key : event.code.replace('Key', '');
 	return COMMANDS_BY_KEY[letter.toLowerCase()];
+}
+
+/** Replaces the focused field's selection. Only `execCommand` adds to the browser's undo stack. */
+function insertUndoableText(text: string): void {
+	// Chromium's `insertText` lays out the field again for each line. Firefox refuses `insertHTML`.
+	const hasManyLines = text.split('\n').length > MAX_TYPED_LINE_COUNT;
+	if (hasManyLines && document.execCommand('insertHTML', false, escape(text))) return;
+	document.execCommand(text ? 'insertText' : 'delete', false, text);
 }
 
 /** Adds the editor's behaviour to `textarea` until `signal` aborts. */
@@ -54,13 +66,11 @@ export function controlTextarea(
 	function replaceText(nextText: string): void {
 		const { start, end, replacement } = computeTextEdit(text, nextText);
 		textarea.setSelectionRange(start, end);
-		// Only `execCommand` adds to the browser's undo stack, and it needs the focus.
-		if (document.activeElement === textarea) {
-			document.execCommand(replacement ? 'insertText' : 'delete', false, replacement);
-		} else {
-			textarea.setRangeText(replacement);
-			handleInput();
-		}
+		if (document.activeElement === textarea) insertUndoableText(replacement);
+		// The field has no focus behind the preview or a sheet.
+		if (textarea.value === nextText) return;
+		textarea.value = nextText;
+		handleInput();
 	}
 
 	function runCommand(command: TextCommand): boolean {

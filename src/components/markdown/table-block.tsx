@@ -1,4 +1,4 @@
-import { clamp, sum, sumBy } from 'es-toolkit/math';
+import { clamp, sumBy } from 'es-toolkit/math';
 import { memo, useMemo } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
@@ -11,47 +11,68 @@ import { useIncrementalItems } from './use-incremental-items';
 
 const CELL_PADDING = 24;
 /** In font sizes. */
-const CHARACTER_WIDTH = 0.66;
-const MIN_COLUMN_WIDTH = 2.5;
-const MAX_COLUMN_WIDTH = 12;
+const CHARACTER_WIDTH = 0.72;
+/** In characters. */
+const MIN_COLUMN_LENGTH = 3;
+const MAX_COLUMN_LENGTH = 16;
+const MAX_LINE_COUNT = 4;
 const FULL_WIDTH_CHARACTER = /[\u2e80-\ud7af]/g;
 
 type Row = readonly TableCell[];
 
-/** Rows are laid out one by one, so each column's width is estimated from its longest text. */
-function estimateColumnWidths(rows: readonly Row[], fontSize: number): number[] {
-	const lengths: number[] = [];
+interface Column {
+	/** Fits the longest word. A table scrolls if its columns' minimums exceed the page. */
+	readonly minWidth: number;
+	/** The longest cell, in characters, which decides the column's share of any spare width. */
+	readonly textLength: number;
+}
+
+/** Rows are laid out one by one, so the columns' widths are estimated from their text. */
+function estimateColumns(rows: readonly Row[], fontSize: number): Column[] {
+	const columns: Column[] = [];
 	for (const row of rows) {
-		let column = 0;
+		let index = 0;
 		for (const { spans, columnSpan } of row) {
-			const length = sumBy(
-				spans,
-				({ text }) => text.replace(FULL_WIDTH_CHARACTER, '..').length,
-			);
-			for (const end = column + columnSpan; column < end; column += 1) {
-				lengths[column] = Math.max(lengths[column] ?? 0, length / columnSpan);
+			const text = spans
+				.map((span) => span.text.replace(FULL_WIDTH_CHARACTER, '..'))
+				.join('');
+			const minLength = text
+				.split(' ')
+				.reduce(
+					(longest, word) => Math.max(longest, word.length),
+					text.length / MAX_LINE_COUNT,
+				);
+			const minWidth =
+				clamp(minLength / columnSpan, MIN_COLUMN_LENGTH, MAX_COLUMN_LENGTH) *
+					CHARACTER_WIDTH *
+					fontSize +
+				CELL_PADDING;
+			for (const end = index + columnSpan; index < end; index += 1) {
+				columns[index] = {
+					minWidth: Math.max(columns[index]?.minWidth ?? 0, minWidth),
+					textLength: Math.max(columns[index]?.textLength ?? 1, text.length / columnSpan),
+				};
 			}
 		}
 	}
-	return lengths.map(
-		(length) =>
-			clamp(length * CHARACTER_WIDTH, MIN_COLUMN_WIDTH, MAX_COLUMN_WIDTH) * fontSize +
-			CELL_PADDING,
-	);
+	return columns;
 }
 
 interface TableRowProps {
 	readonly row: Row;
-	readonly columnWidths: readonly number[];
+	readonly columns: readonly Column[];
 	readonly className: string;
 }
 
-const TableRow = memo(function TableRow({ row, columnWidths, className }: TableRowProps) {
+const TableRow = memo(function TableRow({ row, columns, className }: TableRowProps) {
 	let column = 0;
 	const takeColumns = (count: number) => {
-		const width = sum(columnWidths.slice(column, column + count));
+		const spanned = columns.slice(column, column + count);
 		column += count;
-		return { width, flexGrow: width };
+		return {
+			width: sumBy(spanned, ({ minWidth }) => minWidth),
+			flexGrow: sumBy(spanned, ({ textLength }) => textLength),
+		};
 	};
 	return (
 		<View role="row" className={className}>
@@ -69,7 +90,7 @@ const TableRow = memo(function TableRow({ row, columnWidths, className }: TableR
 					/>
 				</View>
 			))}
-			{column < columnWidths.length && <View style={takeColumns(columnWidths.length)} />}
+			{column < columns.length && <View style={takeColumns(columns.length)} />}
 		</View>
 	);
 });
@@ -81,16 +102,16 @@ interface TableBlockProps {
 
 export function TableBlock({ rows, isRightToLeft }: TableBlockProps) {
 	const fontSize = useMarkdownTheme().font.fontSize * useWindowDimensions().fontScale;
-	const columnWidths = useMemo(() => estimateColumnWidths(rows, fontSize), [rows, fontSize]);
+	const columns = useMemo(() => estimateColumns(rows, fontSize), [rows, fontSize]);
 	return (
 		<View className="rounded-2xl bg-surface px-1 shadow-surface">
-			<ScrollView horizontal contentContainerClassName="grow">
+			<ScrollView horizontal tabIndex={0} contentContainerClassName="grow">
 				<View role="table" className="grow">
 					{useIncrementalItems(rows).map((row, index) => (
 						<TableRow
 							key={index}
 							row={row}
-							columnWidths={columnWidths}
+							columns={columns}
 							className={twJoin(
 								isRightToLeft ? 'flex-row-reverse' : 'flex-row',
 								index > 0 && 'border-t border-border',
