@@ -46,14 +46,10 @@ export function formatEntryTime({ createdAt, timeZone }: EntryTime, locale: Docu
 	};
 }
 
-/** "3 May 2025 – 7 May 2025", or one date if both entries share it. */
-export function formatEntryPeriod(
-	first: EntryTime,
-	last: EntryTime,
-	locale: DocumentLocale,
-): string {
-	const dates = [first, last].map((entry) => formatEntryTime(entry, locale).date);
-	return [...new Set(dates)].join(' – ');
+/** "3 May 2025 – 7 May 2025", or one date if the first and last of `entries` share it. */
+export function formatEntryPeriod(entries: readonly EntryTime[], locale: DocumentLocale): string {
+	const bounds = [...entries.slice(0, 1), ...entries.slice(-1)];
+	return [...new Set(bounds.map((entry) => formatEntryTime(entry, locale).date))].join(' – ');
 }
 
 export function listContextItems({ context }: DocumentEntry, locale: DocumentLocale): string[] {

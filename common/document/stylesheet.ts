@@ -125,6 +125,8 @@ export interface StylesheetOptions {
 	readonly resolveFont?: FontResolver;
 	/** False where the numbers are added to the finished PDF. */
 	readonly hasPageNumbers?: boolean;
+	/** False where the print engine is given `PAGE_MARGINS` directly. */
+	readonly hasPageMargins?: boolean;
 }
 
 // Colours are literal because mail clients drop custom properties.
@@ -148,6 +150,7 @@ export function renderStylesheet({
 	fontSize,
 	resolveFont,
 	hasPageNumbers = true,
+	hasPageMargins = true,
 }: StylesheetOptions): string {
 	const { top, right, bottom, left } = PAGE_MARGINS;
 	const printSize = (fontSize * POINTS_PER_PIXEL).toFixed(1);
@@ -162,7 +165,7 @@ export function renderStylesheet({
 		`@media screen {${SCREEN_RULES}${renderSurfaceRules(LIGHT_COLORS)}}`,
 		`@media screen and (prefers-color-scheme: dark) {${renderColorRules(DARK_COLORS)}${renderSurfaceRules(DARK_COLORS)}}`,
 		`@media print { body { font-size: ${printSize}pt; }${PRINT_RULES}}`,
-		`@page { margin: ${top}pt ${right}pt ${bottom}pt ${left}pt; }`,
+		hasPageMargins ? `@page { margin: ${top}pt ${right}pt ${bottom}pt ${left}pt; }` : '',
 		hasPageNumbers ? PAGE_NUMBER_RULES + EMPTY_PAGE_HEADER_RULE : '',
 	].join('\n');
 }
