@@ -1,0 +1,39 @@
+import type { Entry } from '@/types/entry';
+import { getUtcOffset, toLocalDateTime } from '@common/time-zone';
+
+const MINUTE_MS = 60_000;
+
+function formatDateWithOffset({ createdAt, timeZone }: Entry): string {
+	const offset = getUtcOffset(createdAt, timeZone);
+	const localDateTime = toLocalDateTime(createdAt, timeZone);
+	// ISO 8601 cannot express the seconds of a historical offset; `time_zone` supplies them.
+	if (offset % MINUTE_MS !== 0) return localDateTime;
+	const hoursAndMinutes = new Date(Math.abs(offset)).toISOString().slice(11, 16);
+	return `${localDateTime}${offset < 0 ? '-' : '+'}${hoursAndMinutes}`;
+}
+
+/** The front matter of an exported Markdown file. Null values are not written. */
+export function toFrontMatter(entry: Entry, photoPaths: readonly string[]) {
+	const { context } = entry;
+	return {
+		date: formatDateWithOffset(entry),
+		time_zone: entry.timeZone,
+		tags: entry.tags.length > 0 ? entry.tags : null,
+		starred: entry.starred || null,
+		place: context.placeName,
+		latitude: context.lat,
+		longitude: context.lng,
+		weather: context.weatherCode,
+		temperature_c: context.tempC,
+		weather_source: context.weatherSource,
+		steps: context.steps,
+		activity: context.activity,
+		music_title: context.musicTitle,
+		music_artist: context.musicArtist,
+		photos: photoPaths.length > 0 ? photoPaths : null,
+		yestern_id: entry.id,
+	};
+}
+
+/** The importer must read each of these. */
+export type FrontMatterKey = keyof ReturnType<typeof toFrontMatter>;
