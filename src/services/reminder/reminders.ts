@@ -28,7 +28,7 @@ export function listReminders(journal: Journal): Promise<Reminder[]> {
 
 function updateReminders(journal: Journal, update: (stored: Reminder[]) => Reminder[]) {
 	return journal.database.write(async (transaction) => {
-		const reminders = update(await listReminders(journal)).sort((left, right) =>
+		const reminders = update([...(await listReminders(journal))]).sort((left, right) =>
 			left.time + left.id < right.time + right.id ? -1 : 1,
 		);
 		writeDeviceValue(journal, transaction, REMINDERS, reminders);

@@ -1,0 +1,2 @@
+/** In a browser, a sheet leaves with the component that renders it. */
+export function dismissNativeSheets(): void {}

@@ -1,0 +1,3 @@
+import type { Biometrics } from './types';
+
+export const biometrics: Biometrics | null = null;
