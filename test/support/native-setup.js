@@ -35,6 +35,8 @@ jest.mock('expo-localization', () => ({
 	getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
 }));
 
+// React Native's TextInput mock lacks this documented method.
+require('react-native').TextInput.prototype.setSelection = jest.fn();
 require('react-native').Dimensions.set({
 	window: { width: 390, height: 844, scale: 3, fontScale: 1 },
 });

@@ -28,6 +28,9 @@ interface EntryFontDefinition {
 	readonly assets: Readonly<Record<string, number>>;
 }
 
+/** Without a weight, a browser draws the glyphs that a bold face lacks, such as 東京, as regular. */
+const FALLBACK_BOLD: TextStyle = process.env.EXPO_OS === 'web' ? { fontWeight: '700' } : {};
+
 /** Android cannot select a loaded font by weight or style, so each face has its own name. */
 function defineBundledFont(
 	label: string,
@@ -40,8 +43,8 @@ function defineBundledFont(
 		faces: {
 			regular: toStyle('regular'),
 			italic: toStyle('italic'),
-			bold: toStyle('bold'),
-			boldItalic: toStyle('boldItalic'),
+			bold: { ...toStyle('bold'), ...FALLBACK_BOLD },
+			boldItalic: { ...toStyle('boldItalic'), ...FALLBACK_BOLD },
 		},
 		assets: Object.fromEntries(
 			Object.entries(files).map(([faceName, file]) => [`${name}-${faceName}`, file]),
