@@ -2,6 +2,8 @@ import { escapeHtml, renderMarkdownHtml, type ResolvedPhoto } from '../markdown/
 import { formatEntryTime, listContextItems } from './entry-header';
 import type { DocumentEntry, DocumentLocale, EntryHtmlOptions } from './types';
 
+const PAIR_HEIGHT = 450;
+
 /** `bdi` keeps a right-to-left item from reordering its neighbours. */
 function renderItems(className: string, items: readonly string[], separator = ' · '): string {
 	if (items.length === 0) return '';
@@ -24,12 +26,18 @@ function renderImage({ src, width, height }: ResolvedPhoto): string {
 	return `<img src="${escapeHtml(src)}" width="${width}" height="${height}" alt="Photo">`;
 }
 
+/** Flex items shrink in proportion to their widths, so a pair keeps one height in any column. */
+function scaleToPairHeight({ src, width, height }: ResolvedPhoto): ResolvedPhoto {
+	return { src, width: Math.round((PAIR_HEIGHT * width) / height), height: PAIR_HEIGHT };
+}
+
 /** Rows of two photos. With an odd count, the first photo has a row to itself. */
 function renderGallery(photos: readonly ResolvedPhoto[]): string {
 	let html = '';
 	for (let endIndex = 2 - (photos.length % 2); endIndex <= photos.length; endIndex += 2) {
 		const row = photos.slice(Math.max(0, endIndex - 2), endIndex);
-		html += `<div class="photo-row">${row.map(renderImage).join('')}</div>`;
+		const images = row.length > 1 ? row.map(scaleToPairHeight) : row;
+		html += `<div class="photo-row">${images.map(renderImage).join('')}</div>`;
 	}
 	return html;
 }

@@ -77,12 +77,11 @@ th, td { border-bottom: 1px solid; padding: .3em .7em; overflow-wrap: anywhere; 
 th:not([align]) { text-align: start; }
 caption { caption-side: bottom; }
 figcaption, caption { padding-top: .6em; }
-img { max-width: 100%; height: auto; border-radius: .6em; vertical-align: top; }
+img { max-width: 100%; height: auto; object-fit: contain; border-radius: .6em; vertical-align: top; }
 figure, .photo-row { margin: 1.2em 0; text-align: center; }
-.photo-row { margin-bottom: 0; }
+.photo-row { display: flex; align-items: flex-start; justify-content: center; gap: 2%; margin-bottom: 0; }
 .photo-row + .photo-row { margin-top: 2%; }
-.photo-row img:not(:only-child) { max-width: 49%; vertical-align: middle; }
-.photo-row img + img { margin-inline-start: 2%; }
+.photo-row img { min-width: 0; }
 `;
 
 // WebKit ignores `break-after: avoid`, so the header also reserves room for the first lines of text.
@@ -94,9 +93,9 @@ header, h1, h2, h3, h4, h5, h6, dt, .version { break-after: avoid; }
 header::after { content: ''; display: block; height: 4.6em; }
 header { margin-bottom: -3.5em; }
 header + .text:empty + .photo-row { margin-top: 0; }
-.tags { break-before: avoid; }
-img { width: auto; max-height: 280pt; }
-.photo-row img:not(:only-child) { max-height: 165pt; }
+.tags, .text + .photo-row, p + figure { break-before: avoid; }
+img { max-height: 340pt; }
+.text img, img:only-child { width: auto; }
 .title-page { break-after: page; padding-top: 200pt; text-align: center; font-size: 11pt; }
 .title-page h1 { font-size: 60pt; }
 .title-page .label { margin-top: .7em; }
@@ -115,7 +114,6 @@ const EMPTY_PAGE_HEADER_RULE = `@page { @top-center { content: ''; } }`;
 const SCREEN_RULES = `
 main { box-sizing: border-box; max-width: 792px; margin: 0 auto; padding: clamp(16px, 5vw, 56px) 16px; }
 article { border-radius: 24px; margin-bottom: 16px; padding: clamp(20px, 5vw, 40px); }
-img { object-fit: contain; }
 `;
 
 export interface StylesheetOptions {
