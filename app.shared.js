@@ -33,6 +33,8 @@ exports.createAppConfig = (root) => ({
 			monochromeImage: `${root}/assets/mark-light.png`,
 			backgroundColor: '#18181b',
 		},
+		// Without it, reminders on Android 12 and later are inexact.
+		permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
 		blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
 	},
 	web: { output: 'single', favicon: `${root}/assets/favicon.png` },
@@ -76,6 +78,11 @@ exports.createAppConfig = (root) => ({
 				microphonePermission: false,
 			},
 		],
+		[
+			'expo-local-authentication',
+			{ faceIDPermission: 'Yestern uses Face ID to unlock your journal.' },
+		],
+		['expo-notifications', { icon: `${root}/assets/mark-light.png`, color: '#18181b' }],
 		'expo-font',
 		'expo-localization',
 	],

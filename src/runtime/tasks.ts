@@ -2,15 +2,19 @@ import { startIdleIndexing } from '@/services/search/indexer';
 
 import { startAccountLoading } from './account-loading';
 import { startContextCompletion } from './context-completion';
+import { startLocking } from './locking';
 import { startPhotoTasks } from './photos';
 import { startPreferenceLoading } from './preference-loading';
 import { startQueryInvalidation } from './query-invalidation';
+import { startReminderScheduling } from './reminder-scheduling';
 import type { RuntimeTask } from './types';
 
 /** Started in this order. */
 export const RUNTIME_TASKS: readonly RuntimeTask[] = [
 	startQueryInvalidation,
 	startPreferenceLoading,
+	startLocking,
+	startReminderScheduling,
 	startAccountLoading,
 	({ journal }) => startIdleIndexing(journal),
 	startContextCompletion,

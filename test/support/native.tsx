@@ -33,6 +33,7 @@ export async function renderNativeApp({
 		...deviceAdapters,
 		generateId: randomUUID,
 		network: { isOnline: async () => false, onOnlineChange: () => () => undefined },
+		notifications: null,
 		secretStore: createMemorySecretStore(),
 		sqliteDriver: {
 			openConnection: async () => ({ ...connection, close: async () => undefined }),

@@ -1,6 +1,9 @@
 import { Stack } from 'expo-router';
 import { use } from 'react';
 
+import { CrashBoundary } from '../crash/crash-boundary';
+import { LockBoundary } from '../lock/lock-boundary';
+import { ReminderTapHandler } from '../reminders/reminder-tap-handler';
 import { ConfirmationHost } from '../ui/confirmation-host';
 import { usePalette } from '../ui/palette';
 import { ToastHost } from '../ui/toast-host';
@@ -18,6 +21,7 @@ function JournalContent(props: NavigatorLayoutProps) {
 			{use(ShellOverlayContext)}
 			<ConfirmationHost />
 			<ToastHost />
+			<ReminderTapHandler />
 		</>
 	);
 }
@@ -26,7 +30,13 @@ function RootStack() {
 	const { background } = usePalette();
 	return (
 		<Stack
-			layout={(props) => <JournalContent {...props} />}
+			layout={(props) => (
+				<CrashBoundary>
+					<LockBoundary>
+						<JournalContent {...props} />
+					</LockBoundary>
+				</CrashBoundary>
+			)}
 			screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}
 		/>
 	);

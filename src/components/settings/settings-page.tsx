@@ -6,6 +6,9 @@ import { ENTRY_FONTS } from '@/platform/fonts';
 import { usePreferenceStore } from '@/stores/preference-store';
 
 import { Page } from '../layout/page';
+import { PrivacySettings } from '../lock/privacy-settings';
+import { PromptSettingsRow } from '../prompts/prompt-settings-row';
+import { RemindersSettingsRow } from '../reminders/reminders-settings-row';
 import { ListRow } from '../ui/list-row';
 import { RowGroup } from '../ui/row-group';
 import { Text } from '../ui/text';
@@ -21,7 +24,10 @@ export function SettingsPage() {
 					description={`${ENTRY_FONTS[fontFamily].label}, size ${fontSize}`}
 					onPress={() => router.navigate('/settings/appearance')}
 				/>
+				<RemindersSettingsRow />
+				<PromptSettingsRow />
 			</RowGroup>
+			<PrivacySettings />
 			<Text variant="caption" className="text-center">
 				Yestern {Constants.expoConfig?.version}
 			</Text>

@@ -8,6 +8,7 @@ import { useNewEntry } from '@/hooks/use-entry-navigation';
 
 import { EntryList } from '../entry-list/entry-list';
 import { Page } from '../layout/page';
+import { PromptCard } from '../prompts/prompt-card';
 import { IconButton } from '../ui/icon-button';
 import { StatusView } from '../ui/status-view';
 
@@ -41,6 +42,7 @@ export function TimelinePage() {
 		>
 			<EntryList
 				query={query}
+				header={<PromptCard />}
 				emptyView={
 					<StatusView
 						icon={Feather}

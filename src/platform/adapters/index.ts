@@ -1,5 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
+import { appVisibility } from '../app-visibility';
+import { biometrics } from '../biometrics';
+import { startCrashReporter } from '../crash-reporter';
 import { draftStore } from '../draft-store';
 import { imageCodec } from '../image-codec';
 import { lifecycle } from '../lifecycle';
@@ -7,6 +10,7 @@ import { locationSource } from '../location';
 import { activitySource, stepSource } from '../motion';
 import { musicSource } from '../music';
 import { network } from '../network';
+import { notifications } from '../notifications';
 import { photoFiles } from '../photo-files';
 import { photoPicker } from '../photo-picker';
 import { secretStore } from '../secret-store';
@@ -14,6 +18,9 @@ import { sqliteDriver } from '../sqlite';
 import type { Adapters } from './types';
 
 export const deviceAdapters: Adapters = {
+	appVisibility,
+	biometrics,
+	crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
 	draftStore,
 	generateId: randomUUID,
 	imageCodec,
@@ -23,8 +30,10 @@ export const deviceAdapters: Adapters = {
 	musicSource,
 	stepSource,
 	network,
+	notifications,
 	photoFiles,
 	photoPicker,
+	pushGateway: null,
 	secretStore,
 	sqliteDriver,
 };

@@ -1,3 +1,6 @@
+import type { AppVisibility } from '../app-visibility/types';
+import type { Biometrics } from '../biometrics/types';
+import type { CrashReporter } from '../crash-reporter/types';
 import type { DraftStore } from '../draft-store/types';
 import type { ImageCodec } from '../image-codec/types';
 import type { Lifecycle } from '../lifecycle/types';
@@ -5,13 +8,18 @@ import type { LocationSource } from '../location/types';
 import type { ActivitySource, StepSource } from '../motion/types';
 import type { MusicSource } from '../music/types';
 import type { Network } from '../network/types';
+import type { Notifications } from '../notifications/types';
 import type { PhotoFiles } from '../photo-files/types';
 import type { PhotoPicker } from '../photo-picker/types';
+import type { PushGateway } from '../push-gateway/types';
 import type { SecretStore } from '../secret-store/types';
 import type { SqliteDriver } from '../sqlite/types';
 
 /** The device capabilities that an entry point hands to `Root`. */
 export interface Adapters {
+	readonly appVisibility: AppVisibility;
+	readonly biometrics: Biometrics | null;
+	readonly crashReporter: CrashReporter | null;
 	readonly draftStore: DraftStore | null;
 	/** Returns a random UUID. */
 	readonly generateId: () => string;
@@ -22,8 +30,10 @@ export interface Adapters {
 	readonly musicSource: MusicSource;
 	readonly stepSource: StepSource | null;
 	readonly network: Network;
+	readonly notifications: Notifications | null;
 	readonly photoFiles: PhotoFiles;
 	readonly photoPicker: PhotoPicker;
+	readonly pushGateway: PushGateway | null;
 	readonly secretStore: SecretStore;
 	readonly sqliteDriver: SqliteDriver;
 }
