@@ -12,6 +12,7 @@ import { createFakePushGateway } from './fake-push-gateway';
 const adapters: Adapters = {
 	...deviceAdapters,
 	activitySource: deviceAdapters.activitySource ?? fakeActivitySource,
+	appUpdater: null,
 	musicSource: fakeMusicSource,
 	pushGateway: createFakePushGateway(),
 	stepSource: deviceAdapters.stepSource ?? fakeStepSource,

@@ -8,6 +8,8 @@
 		/>
 		<meta name="theme-color" content="#f5f5f5" media="(prefers-color-scheme: light)" />
 		<meta name="theme-color" content="#09090b" media="(prefers-color-scheme: dark)" />
+		<link rel="manifest" href="/manifest.webmanifest" />
+		<link rel="apple-touch-icon" href="/icons/maskable.png" />
 		<title>%WEB_TITLE%</title>
 		<style>
 			html,

@@ -7,33 +7,19 @@ const DARK = '#18181b';
 const LIGHT = '#fafafa';
 const MARK = readFileSync('assets/mark.svg', 'utf8');
 
+const SQUARE = { color: LIGHT, background: DARK, radius: 0, scale: 1 };
+const ROUNDED = { ...SQUARE, radius: 230 };
+/** Scaled to fit the safe zone of Android's adaptive icons. */
+const BARE = { ...SQUARE, background: 'none', scale: 0.72 };
+
 const ICONS = [
-	{ path: 'assets/icon.png', size: 1024, color: LIGHT, background: DARK, radius: 0, scale: 1 },
-	{
-		path: 'assets/favicon.png',
-		size: 96,
-		color: LIGHT,
-		background: DARK,
-		radius: 230,
-		scale: 1.15,
-	},
-	// Scaled to fit the safe zone of Android's adaptive icons.
-	{
-		path: 'assets/mark-light.png',
-		size: 1024,
-		color: LIGHT,
-		background: 'none',
-		radius: 0,
-		scale: 0.72,
-	},
-	{
-		path: 'assets/mark-dark.png',
-		size: 1024,
-		color: DARK,
-		background: 'none',
-		radius: 0,
-		scale: 0.72,
-	},
+	{ ...SQUARE, path: 'assets/icon.png', size: 1024 },
+	{ ...ROUNDED, path: 'assets/favicon.png', size: 96, scale: 1.15 },
+	{ ...BARE, path: 'assets/mark-light.png', size: 1024 },
+	{ ...BARE, path: 'assets/mark-dark.png', size: 1024, color: DARK },
+	{ ...ROUNDED, path: 'public/icons/192.png', size: 192 },
+	{ ...ROUNDED, path: 'public/icons/512.png', size: 512 },
+	{ ...SQUARE, path: 'public/icons/maskable.png', size: 512 },
 ];
 
 for (const { path, size, color, background, radius, scale } of ICONS) {

@@ -1,6 +1,7 @@
 import { startIdleIndexing } from '@/services/search/indexer';
 
 import { startAccountLoading } from './account-loading';
+import { startAppUpdates } from './app-updates';
 import { startContextCompletion } from './context-completion';
 import { startLocking } from './locking';
 import { startPhotoTasks } from './photos';
@@ -17,6 +18,7 @@ export const RUNTIME_TASKS: readonly RuntimeTask[] = [
 	startReminderScheduling,
 	startAccountLoading,
 	({ journal }) => startIdleIndexing(journal),
+	startAppUpdates,
 	startContextCompletion,
 	startPhotoTasks,
 ];

@@ -6,7 +6,9 @@ export const CONTEXT_OPTIONS = {
 	viewport: PHONE_VIEWPORT,
 	locale: 'en-GB',
 	timezoneId: 'Europe/London',
-};
+	// Requests that a service worker answers cannot be intercepted.
+	serviceWorkers: 'block',
+} as const;
 
 export function getLaunchOptions() {
 	const executablePath =

@@ -11,6 +11,7 @@ import { Page } from '../layout/page';
 import { PromptCard } from '../prompts/prompt-card';
 import { IconButton } from '../ui/icon-button';
 import { StatusView } from '../ui/status-view';
+import { UpdateNotice } from './update-notice';
 
 export function TimelinePage() {
 	const query = useEntryList({});
@@ -42,7 +43,12 @@ export function TimelinePage() {
 		>
 			<EntryList
 				query={query}
-				header={<PromptCard />}
+				header={
+					<>
+						<UpdateNotice />
+						<PromptCard />
+					</>
+				}
 				emptyView={
 					<StatusView
 						icon={Feather}

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { appVisibility } from '../app-visibility';
 import { biometrics } from '../biometrics';
 import { startCrashReporter } from '../crash-reporter';
+import { appUpdater } from '../app-updater';
 import { draftStore } from '../draft-store';
 import { imageCodec } from '../image-codec';
 import { lifecycle } from '../lifecycle';
@@ -21,6 +22,7 @@ export const deviceAdapters: Adapters = {
 	appVisibility,
 	biometrics,
 	crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+	appUpdater,
 	draftStore,
 	generateId: randomUUID,
 	imageCodec,

@@ -1,0 +1,3 @@
+import { create } from 'zustand';
+
+export const useUpdateStore = create(() => ({ isUpdateReady: false }));
