@@ -3,6 +3,8 @@ import { formatEntryTime, listContextItems } from './entry-header';
 import type { DocumentEntry, DocumentLocale, EntryHtmlOptions } from './types';
 
 const PAIR_HEIGHT = 450;
+/** An entry within both limits is kept on one printed page. */
+const SHORT_ENTRY = { textLength: 500, photoCount: 3 };
 
 /** `bdi` keeps a right-to-left item from reordering its neighbours. */
 function renderItems(className: string, items: readonly string[], separator = ' · '): string {
@@ -54,8 +56,10 @@ export function renderEntryHtml(entry: DocumentEntry, options: EntryHtmlOptions)
 		const idPrefix = `${options.idPrefix ?? ''}v${index}`;
 		return `<div class="text">${renderMarkdownHtml(version, { resolvePhoto, idPrefix })}</div>`;
 	});
+	const isShort =
+		text.length <= SHORT_ENTRY.textLength && photoIds.length <= SHORT_ENTRY.photoCount;
 	return [
-		'<article>',
+		isShort ? '<article class="short">' : '<article>',
 		renderHeader(entry, options.locale),
 		versions.join('<p class="label version">Another version</p>'),
 		renderGallery([...unreferencedIds].flatMap((photoId) => resolvePhoto(photoId) ?? [])),

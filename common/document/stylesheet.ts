@@ -88,12 +88,12 @@ figure, .photo-row { margin: 1.2em 0; text-align: center; }
 const PRINT_RULES = `
 body { -webkit-print-color-adjust: exact; print-color-adjust: exact; orphans: 2; widows: 2; }
 article + article { margin-top: 3.6em; }
-header, figure, .photo-row, tr { break-inside: avoid; }
+header, figure, .photo-row, tr, article.short { break-inside: avoid; }
 header, h1, h2, h3, h4, h5, h6, dt, .version { break-after: avoid; }
 header::after { content: ''; display: block; height: 4.6em; }
 header { margin-bottom: -3.5em; }
 header + .text:empty + .photo-row { margin-top: 0; }
-.tags, .text + .photo-row, p + figure { break-before: avoid; }
+.tags { break-before: avoid; }
 img { max-height: 340pt; }
 .text img, img:only-child { width: auto; }
 .title-page { break-after: page; padding-top: 200pt; text-align: center; font-size: 11pt; }

@@ -79,7 +79,7 @@ test.each([
 	const volumes = await listVolumes(await createSource(entryCount, getValues), 1_000_000);
 	for (const { html } of volumes) expect(Buffer.byteLength(html)).toBeLessThanOrEqual(1_000_000);
 	const allHtml = volumes.map(({ html }) => html).join('');
-	expect(allHtml.split('<article>')).toHaveLength(entryCount + 1);
+	expect(allHtml.split('</article>')).toHaveLength(entryCount + 1);
 	expect(allHtml.split('<img ')).toHaveLength(photoCount + 1);
 });
 
