@@ -3,6 +3,7 @@ import { startIdleIndexing } from '@/services/search/indexer';
 import { startAccountLoading } from './account-loading';
 import { startAppUpdates } from './app-updates';
 import { startContextCompletion } from './context-completion';
+import { startExportCleanup } from './export/export-job';
 import { startLocking } from './locking';
 import { startPhotoTasks } from './photos';
 import { startPreferenceLoading } from './preference-loading';
@@ -21,4 +22,5 @@ export const RUNTIME_TASKS: readonly RuntimeTask[] = [
 	startAppUpdates,
 	startContextCompletion,
 	startPhotoTasks,
+	startExportCleanup,
 ];

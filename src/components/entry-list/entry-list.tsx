@@ -10,6 +10,8 @@ import type { EntryListItem } from '@/types/entry';
 import { formatDayLabel } from '@/utils/format-date';
 
 import { FLOATING_BUTTON_CLEARANCE } from '../layout/page';
+import { SelectionBar } from '../selection/selection-bar';
+import { useEntrySelection } from '../selection/use-entry-selection';
 import { ErrorView, LoadingView } from '../ui/status-view';
 import { Text } from '../ui/text';
 import { EntryRow } from './entry-row';
@@ -37,6 +39,7 @@ export function EntryList({ query, header, emptyView }: EntryListProps) {
 		playHaptic('impact');
 		setMenuEntry(entry);
 	}, []);
+	const { selectedIds, toggleEntry, endSelection } = useEntrySelection();
 	const { data: entries, error } = query;
 	const pendingView = error ? (
 		<ErrorView error={error} onRetry={query.refetch} />
@@ -46,6 +49,7 @@ export function EntryList({ query, header, emptyView }: EntryListProps) {
 
 	return (
 		<>
+			{selectedIds && <SelectionBar selectedIds={selectedIds} onEnd={endSelection} />}
 			<FlashList
 				data={error ? undefined : entries}
 				keyExtractor={({ id }) => id}
@@ -56,7 +60,12 @@ export function EntryList({ query, header, emptyView }: EntryListProps) {
 								{formatDayLabel(item.localDay, today)}
 							</Text>
 						)}
-						<EntryRow entry={item} onPress={openEntry} onLongPress={openMenu} />
+						<EntryRow
+							entry={item}
+							isSelected={selectedIds?.has(item.id)}
+							onPress={selectedIds ? toggleEntry : openEntry}
+							onLongPress={selectedIds ? toggleEntry : openMenu}
+						/>
 					</View>
 				)}
 				ListHeaderComponent={header}
@@ -70,7 +79,13 @@ export function EntryList({ query, header, emptyView }: EntryListProps) {
 				keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
 				keyboardShouldPersistTaps="handled"
 			/>
-			{menuEntry && <EntryRowMenu entry={menuEntry} onClosed={() => setMenuEntry(null)} />}
+			{menuEntry && (
+				<EntryRowMenu
+					entry={menuEntry}
+					onSelect={() => toggleEntry(menuEntry)}
+					onClosed={() => setMenuEntry(null)}
+				/>
+			)}
 		</>
 	);
 }

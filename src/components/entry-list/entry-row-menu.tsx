@@ -1,3 +1,4 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
@@ -13,11 +14,13 @@ import { type MenuAction, MenuSheet } from '../ui/menu-sheet';
 
 interface EntryRowMenuProps {
 	readonly entry: EntryListItem;
+	/** Starts a selection with this entry. */
+	readonly onSelect: () => void;
 	readonly onClosed: () => void;
 }
 
 /** The actions behind a long press on a row. */
-export function EntryRowMenu({ entry, onClosed }: EntryRowMenuProps) {
+export function EntryRowMenu({ entry, onSelect, onClosed }: EntryRowMenuProps) {
 	const [isOpen, setIsOpen] = useState(true);
 	const applyUpdates = useEntryUpdater();
 	const deleteEntries = useEntryDeletion();
@@ -29,6 +32,7 @@ export function EntryRowMenu({ entry, onClosed }: EntryRowMenuProps) {
 			onSelect: () =>
 				void applyUpdates([entry.id], setEntryFields({ starred: !entry.starred })),
 		},
+		{ title: 'Select', icon: CircleCheck, onSelect },
 		{
 			title: 'Delete',
 			icon: Trash,

@@ -11,6 +11,7 @@ import { formatInstant } from '@/utils/format-date';
 import { formatWeather } from '@common/context-format';
 
 import { useHasDetailPane } from '../layout/panes';
+import { SelectionMark } from '../selection/selection-mark';
 import { CARD_CLASS_NAME } from '../ui/card';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -20,6 +21,8 @@ const MAX_VISIBLE_TAGS = 3;
 
 interface EntryRowProps {
 	readonly entry: EntryListItem;
+	/** Undefined outside selection mode. */
+	readonly isSelected?: boolean;
 	readonly onPress: (entry: EntryListItem) => void;
 	readonly onLongPress?: (entry: EntryListItem) => void;
 }
@@ -80,12 +83,19 @@ function EntryDetails({ entry }: Pick<EntryRowProps, 'entry'>) {
 }
 
 /** The card of an entry in any list. */
-export const EntryRow = memo(function EntryRow({ entry, onPress, onLongPress }: EntryRowProps) {
+export const EntryRow = memo(function EntryRow({
+	entry,
+	isSelected,
+	onPress,
+	onLongPress,
+}: EntryRowProps) {
 	const hasDetailPane = useHasDetailPane();
 	const isOpen = useLayoutStore(({ openEntryId }) => openEntryId === entry.id) && hasDetailPane;
 	return (
 		<Touchable
 			testID="entry-row"
+			role={isSelected === undefined ? 'button' : 'checkbox'}
+			aria-checked={isSelected}
 			onPress={() => onPress(entry)}
 			onLongPress={onLongPress && (() => onLongPress(entry))}
 			className={twJoin(
@@ -95,6 +105,7 @@ export const EntryRow = memo(function EntryRow({ entry, onPress, onLongPress }: 
 			)}
 		>
 			<View className="flex-row gap-3">
+				{isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
 				<View className="flex-1">
 					<EntrySnippet entry={entry} />
 				</View>

@@ -8,6 +8,7 @@ import { showErrorToast } from '@/stores/toast';
 import type { Entry } from '@/types/entry';
 import { replacePhotosWithCaptions } from '@common/markdown/photo-references';
 
+import { useSendActions } from '../export/use-send-actions';
 import { IconButton } from '../ui/icon-button';
 import { type MenuAction, MenuSheet } from '../ui/menu-sheet';
 import { copyText } from './copy-text';
@@ -26,7 +27,13 @@ function listTextActions(entry: Entry): MenuAction[] {
 /** The Share button and its sheet of actions. */
 export function ShareButton({ entry }: { readonly entry: Entry }) {
 	const [isOpen, setIsOpen] = useState(false);
-	const actions: MenuAction[] = [...listTextActions(entry)];
+	const sendActions = useSendActions([entry.id]);
+	const actions: MenuAction[] = [
+		...listTextActions(entry),
+		sendActions.email,
+		sendActions.print,
+		sendActions.export,
+	];
 	return (
 		<>
 			<IconButton icon={Share} label="Share" onPress={() => setIsOpen(true)} />

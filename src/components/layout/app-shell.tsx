@@ -4,6 +4,7 @@ import { use } from 'react';
 import { CrashBoundary } from '../crash/crash-boundary';
 import { LockBoundary } from '../lock/lock-boundary';
 import { ReminderTapHandler } from '../reminders/reminder-tap-handler';
+import { ExportHost } from '../export/export-host';
 import { ConfirmationHost } from '../ui/confirmation-host';
 import { usePalette } from '../ui/palette';
 import { ToastHost } from '../ui/toast-host';
@@ -19,6 +20,7 @@ function JournalContent(props: NavigatorLayoutProps) {
 		<>
 			<StackLayout {...props} />
 			{use(ShellOverlayContext)}
+			<ExportHost />
 			<ConfirmationHost />
 			<ToastHost />
 			<ReminderTapHandler />

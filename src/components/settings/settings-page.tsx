@@ -5,6 +5,7 @@ import Type from 'lucide-react-native/icons/type';
 import { ENTRY_FONTS } from '@/platform/fonts';
 import { usePreferenceStore } from '@/stores/preference-store';
 
+import { DataSection } from '../export/data-section';
 import { Page } from '../layout/page';
 import { PrivacySettings } from '../lock/privacy-settings';
 import { PromptSettingsRow } from '../prompts/prompt-settings-row';
@@ -28,6 +29,7 @@ export function SettingsPage() {
 				<PromptSettingsRow />
 			</RowGroup>
 			<PrivacySettings />
+			<DataSection />
 			<Text variant="caption" className="text-center">
 				Yestern {Constants.expoConfig?.version}
 			</Text>

@@ -7,6 +7,7 @@ import { useEntryList } from '@/hooks/use-entry-lists';
 import { useNewEntry } from '@/hooks/use-entry-navigation';
 
 import { EntryList } from '../entry-list/entry-list';
+import { BackupPrompt } from '../export/backup-prompt';
 import { Page } from '../layout/page';
 import { PromptCard } from '../prompts/prompt-card';
 import { IconButton } from '../ui/icon-button';
@@ -43,6 +44,7 @@ export function TimelinePage() {
 		>
 			<EntryList
 				query={query}
+				header={<BackupPrompt hasEntries={Boolean(query.data?.length)} />}
 				header={
 					<>
 						<UpdateNotice />
