@@ -1,0 +1,3 @@
+import { createLazyComponent } from '@/components/ui/lazy-component';
+
+export default createLazyComponent(async () => (await import('@/components/map/map-page')).MapPage);

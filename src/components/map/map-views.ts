@@ -1,0 +1,2 @@
+export { EntryMap } from './google/entry-map';
+export { PinMap } from './google/pin-map';
