@@ -26,7 +26,7 @@ test('context', async ({ page, context }) => {
 	await getButton(page, 'Save').click();
 	await getButton(page, /^Place:/).click();
 	await page.getByRole('textbox', { name: 'Place name' }).fill('Port');
-	await page.getByRole('button', { name: /^Portland/ }).waitFor();
+	await page.getByRole('button', { name: /^Porto Alegre/ }).waitFor();
 	await captureScreen(page, 'context-place');
 	await page.goto('/map');
 	await page.getByTestId('map-pin').click();

@@ -25,6 +25,7 @@ test('finds towns by prefix, ignoring case and accents, largest first', () => {
 		{ name: 'Zürich', region: 'Switzerland' },
 	]);
 	expect(gazetteer.searchTowns('lon', 1)).toMatchObject([{ placeId: 'geonames:2643743' }]);
+	expect(gazetteer.searchTowns('ash', 1)).toMatchObject([{ name: 'Ash' }]);
 	expect(gazetteer.searchTowns('zzzz', 3)).toEqual([]);
 });
 

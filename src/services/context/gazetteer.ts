@@ -18,7 +18,7 @@ export interface Gazetteer {
 	findNearestTown(coordinates: Coordinates): Town | null;
 	/** Largest first. */
 	listTownsInBounds(bounds: Bounds, limit: number): Town[];
-	/** Towns whose name starts with `prefix`, ignoring case and accents; largest first. */
+	/** Towns whose name starts with `prefix`, ignoring case and accents; exact names, then the largest. */
 	searchTowns(prefix: string, limit: number): Town[];
 }
 
@@ -102,11 +102,13 @@ export function parseGazetteer(buffer: ArrayBuffer): Gazetteer {
 			readLargestTowns(spatialIndex.range(west, south, east, north), limit),
 		searchTowns(prefix, limit) {
 			const foldedPrefix = foldText(prefix.trim());
-			const indexes = range(
-				findLowerBound(foldedPrefix),
-				findLowerBound(`${foldedPrefix}\uffff`),
-			);
-			return readLargestTowns(indexes, limit);
+			const exactEnd = findLowerBound(`${foldedPrefix}\0`);
+			return [
+				range(findLowerBound(foldedPrefix), exactEnd),
+				range(exactEnd, findLowerBound(`${foldedPrefix}\uffff`)),
+			]
+				.flatMap((indexes) => readLargestTowns(indexes, limit))
+				.slice(0, limit);
 		},
 	};
 }
