@@ -8,6 +8,8 @@ import type { Autosaver, CloseOutcome } from '@/services/editor/autosaver';
 import { showErrorToast } from '@/stores/toast';
 import type { Entry } from '@/types/entry';
 
+import { ContextChips } from '../context/context-chips';
+import { LocationHint } from '../context/location-hint';
 import { AboveKeyboardView } from '../layout/keyboard';
 import { COLUMN_CLASS_NAME } from '../layout/page';
 import { Pane } from '../layout/panes';
@@ -65,7 +67,9 @@ export function EditorLayout({ entry, autosaver, onClosed }: EditorLayoutProps) 
 					<ChipStrip>
 						<DateChip entry={entry} />
 						<TagsChip entry={entry} editor={editor} />
+						<ContextChips entry={entry} />
 					</ChipStrip>
+					<LocationHint entry={entry} editor={editor} />
 				</View>
 				<SaveFailureNotice autosaver={autosaver} />
 				<View className="flex-1">

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { Entry } from '@/types/entry';
 
+import { EntryContextCard } from '../context/entry-context-card';
 import { EntryBody } from './entry-body';
 import { EntryTags } from './entry-tags';
 import { TrashNotice } from './trash-notice';
@@ -15,6 +16,7 @@ export function EntrySections({ entry }: { readonly entry: Entry }) {
 				<EntryBody entry={entry} />
 			</View>
 			<EntryTags entry={entry} />
+			<EntryContextCard entry={entry} />
 		</>
 	);
 }

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Type from 'lucide-react-native/icons/type';
 
 import { ENTRY_FONTS } from '@/platform/fonts';
@@ -24,6 +25,12 @@ export function SettingsPage() {
 					title="Appearance"
 					description={`${ENTRY_FONTS[fontFamily].label}, size ${fontSize}`}
 					onPress={() => router.navigate('/settings/appearance')}
+				/>
+				<ListRow
+					icon={MapPin}
+					title="Context"
+					description="Place, weather, steps, activity and music"
+					onPress={() => router.navigate('/settings/context')}
 				/>
 				<RemindersSettingsRow />
 				<PromptSettingsRow />
