@@ -15,6 +15,8 @@ const BATCH_SIZE = 6;
 /** A missing file is usually still being uploaded. The delay doubles up to about four hours. */
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DOUBLINGS = 13;
+/** Keeps an unreachable server or a full disk from failing the whole queue in a burst. */
+const OUTAGE_DELAY_MS = 15_000;
 
 const IS_MISSING = {
 	thumbnail: sql`original_byte_count = 0 and not has_thumbnail`,
@@ -30,17 +32,23 @@ function listMissingCopies({ database }: Journal, variant: CopyVariant) {
 		.limit(BATCH_SIZE);
 }
 
+/** Returns the milliseconds to wait before the next batch. */
 async function downloadCopies(
 	library: PhotoLibrary,
 	photoIds: readonly string[],
 	variant: CopyVariant,
-): Promise<void> {
+): Promise<number> {
 	const { database, getTime } = library.journal;
-	const results = await Promise.all(
-		photoIds.map((photoId) => downloadCopy(library, { photoId, variant }).catch(() => null)),
+	const outcomes = await Promise.all(
+		photoIds.map((photoId) =>
+			downloadCopy(library, { photoId, variant }).then(
+				(bytes) => (bytes ? 'stored' : 'missing'),
+				() => 'failed',
+			),
+		),
 	);
-	const failedIds = photoIds.filter((_photoId, index) => !results[index]);
-	if (failedIds.length === 0) return;
+	const failedIds = photoIds.filter((_photoId, index) => outcomes[index] !== 'stored');
+	if (failedIds.length === 0) return 0;
 	const postponement = {
 		downloadFailureCount: sql`download_failure_count + 1`,
 		downloadAt: sql`${getTime()} + (${FIRST_RETRY_DELAY_MS} << min(download_failure_count, ${MAX_RETRY_DOUBLINGS}))`,
@@ -53,6 +61,7 @@ async function downloadCopies(
 				.where(isAnyOf(photoStates.id, failedIds)),
 		),
 	);
+	return outcomes.every((outcome) => outcome === 'failed') ? OUTAGE_DELAY_MS : 0;
 }
 
 /**
@@ -72,10 +81,7 @@ export async function downloadDuePhotos(
 		const rows = await listMissingCopies(journal, variant);
 		const time = journal.getTime();
 		const dueIds = rows.filter(({ downloadAt }) => downloadAt <= time).map(({ id }) => id);
-		if (dueIds.length > 0) {
-			await downloadCopies(library, dueIds, variant);
-			return 0;
-		}
+		if (dueIds.length > 0) return downloadCopies(library, dueIds, variant);
 		delays.push(...rows.map(({ downloadAt }) => downloadAt - time));
 	}
 	return delays.length > 0 ? Math.min(...delays) : null;

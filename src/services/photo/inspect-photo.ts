@@ -6,6 +6,7 @@ import { detectImageFormat } from '@/utils/image-format';
 import type { ExifTags } from './exif';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS, PhotoError } from './photo-error';
 import { isTruncated } from './truncation';
+import { readSimpleWebpSize } from './webp-size';
 
 /** The EXIF orientations that include a quarter turn. */
 const TRANSPOSED_ORIENTATIONS: readonly unknown[] = [5, 6, 7, 8];
@@ -18,15 +19,12 @@ const UNUSED_TAGS = {
 	thumbnail: true,
 };
 
-function readUprightSize({ file, pngFile, riff, gif, exif }: ExpandedTags): ImageSize {
+function readStoredSize({ file, pngFile, riff, gif }: ExpandedTags): ImageSize {
 	const header = pngFile ?? gif ?? file;
-	const width = Number(header?.['Image Width']?.value ?? riff?.ImageWidth?.value);
-	const height = Number(header?.['Image Height']?.value ?? riff?.ImageHeight?.value);
-	if (!(width > 0 && height > 0)) throw new PhotoError('damaged');
-	if (width * height > MAX_PHOTO_PIXELS) throw new PhotoError('tooManyPixels');
-	return TRANSPOSED_ORIENTATIONS.includes(exif?.Orientation?.value)
-		? { width: height, height: width }
-		: { width, height };
+	return {
+		width: Number(header?.['Image Width']?.value ?? riff?.ImageWidth?.value),
+		height: Number(header?.['Image Height']?.value ?? riff?.ImageHeight?.value),
+	};
 }
 
 function readExifTags({ exif, gps }: ExpandedTags): ExifTags {
@@ -58,5 +56,10 @@ export async function inspectPhoto(bytes: Uint8Array): Promise<ImageSize & { tag
 	if (!format) throw new PhotoError('unsupported');
 	if (isTruncated(bytes, format)) throw new PhotoError('truncated');
 	const tags = await loadTags(bytes);
-	return { ...readUprightSize(tags), tags: readExifTags(tags) };
+	const { width, height } = readSimpleWebpSize(bytes) ?? readStoredSize(tags);
+	if (!(width > 0 && height > 0)) throw new PhotoError('damaged');
+	if (width * height > MAX_PHOTO_PIXELS) throw new PhotoError('tooManyPixels');
+	const isTransposed = TRANSPOSED_ORIENTATIONS.includes(tags.exif?.Orientation?.value);
+	const size = isTransposed ? { width: height, height: width } : { width, height };
+	return { ...size, tags: readExifTags(tags) };
 }

@@ -2,7 +2,7 @@ import type { Network } from '@/platform/network/types';
 
 import { subscribeToEvent } from '../journal';
 import { SERVER_RESET_COUNT } from '../sync/sync-values';
-import { removeErasedPhotos, removeUnusedPhotos } from './cleanup';
+import { removeUnusedPhotos } from './cleanup';
 import { downloadDuePhotos } from './downloader';
 import type { PhotoLibrary } from './photo-library';
 import { DOWNLOADS_ALL_PHOTOS } from './photo-settings';
@@ -53,7 +53,6 @@ export function startPhotoWorkers(
 	const createTask = (task: () => Promise<void>) =>
 		createWorker(() => task().then(() => null), signal);
 	const wakeRecheck = createTask(() => recheckPhotosAfterReset(library));
-	const resumeErase = createTask(() => removeErasedPhotos(library));
 	const wakeEraser = createTask(() => library.enqueueFileChange(library.files.removeAllFiles));
 	const wakeCleanup = createWorker(
 		async () => ((await removeUnusedPhotos(library)) > 0 ? 0 : null),
@@ -79,6 +78,6 @@ export function startPhotoWorkers(
 	events.on('released', wakeCleanup);
 	signal.addEventListener('abort', network.onOnlineChange(wakeTransfers));
 
-	for (const wakeWorker of [resumeErase, wakeCleanup, wakeRecheck, wakeTransfers]) wakeWorker();
+	for (const wakeWorker of [wakeCleanup, wakeRecheck, wakeTransfers]) wakeWorker();
 	return wakeTransfers;
 }
