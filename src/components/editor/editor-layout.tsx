@@ -13,6 +13,9 @@ import { LocationHint } from '../context/location-hint';
 import { AboveKeyboardView } from '../layout/keyboard';
 import { COLUMN_CLASS_NAME } from '../layout/page';
 import { Pane } from '../layout/panes';
+import { AddPhotoButton } from '../photo/add-photo-button';
+import { EditorPhotos } from '../photo/editor-photos';
+import { PhotoDropTarget } from '../photo/photo-drop-target';
 import { ChipStrip } from '../ui/chip';
 import { BottomInset } from './bottom-inset';
 import { DateChip } from './date-chip';
@@ -70,6 +73,7 @@ export function EditorLayout({ entry, autosaver, onClosed }: EditorLayoutProps) 
 						<ContextChips entry={entry} />
 					</ChipStrip>
 					<LocationHint entry={entry} editor={editor} />
+					<EditorPhotos entry={entry} editor={editor} />
 				</View>
 				<SaveFailureNotice autosaver={autosaver} />
 				<View className="flex-1">
@@ -84,9 +88,12 @@ export function EditorLayout({ entry, autosaver, onClosed }: EditorLayoutProps) 
 					{mode === 'preview' && <EditorPreview entry={entry} editor={editor} />}
 				</View>
 				<View className={mode === 'preview' ? 'hidden' : partsClassName}>
-					<FormatBar fieldRef={fieldRef} />
+					<FormatBar fieldRef={fieldRef}>
+						<AddPhotoButton entry={entry} editor={editor} />
+					</FormatBar>
 				</View>
 				<BottomInset />
+				<PhotoDropTarget entry={entry} editor={editor} />
 			</View>
 		</AboveKeyboardView>
 	);

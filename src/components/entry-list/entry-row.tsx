@@ -11,6 +11,7 @@ import { formatInstant } from '@/utils/format-date';
 import { formatWeather } from '@common/context-format';
 
 import { useHasDetailPane } from '../layout/panes';
+import { describePhotos, RowThumbnail } from '../photo/row-thumbnail';
 import { SelectionMark } from '../selection/selection-mark';
 import { CARD_CLASS_NAME } from '../ui/card';
 import { Icon } from '../ui/icon';
@@ -33,6 +34,7 @@ function EntrySnippet({ entry }: Pick<EntryRowProps, 'entry'>) {
 	return (
 		<Text
 			variant="entry"
+			tone={entry.preview ? undefined : 'muted'}
 			numberOfLines={3}
 			style={[
 				faces.regular,
@@ -53,7 +55,8 @@ function EntrySnippet({ entry }: Pick<EntryRowProps, 'entry'>) {
 				) : (
 					text
 				),
-			) ?? entry.preview}
+			) ??
+				(entry.preview || describePhotos(entry))}
 		</Text>
 	);
 }
@@ -109,6 +112,7 @@ export const EntryRow = memo(function EntryRow({
 				<View className="flex-1">
 					<EntrySnippet entry={entry} />
 				</View>
+				<RowThumbnail entry={entry} />
 			</View>
 			<EntryDetails entry={entry} />
 		</Touchable>

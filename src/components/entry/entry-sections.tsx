@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Entry } from '@/types/entry';
 
 import { EntryContextCard } from '../context/entry-context-card';
+import { EntryGallery } from '../photo/entry-photos';
 import { EntryBody } from './entry-body';
 import { EntryTags } from './entry-tags';
 import { TrashNotice } from './trash-notice';
@@ -15,6 +16,7 @@ export function EntrySections({ entry }: { readonly entry: Entry }) {
 			<View testID="entry-body" className={entry.text ? 'px-1' : 'hidden'}>
 				<EntryBody entry={entry} />
 			</View>
+			<EntryGallery entry={entry} />
 			<EntryTags entry={entry} />
 			<EntryContextCard entry={entry} />
 		</>

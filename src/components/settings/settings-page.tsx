@@ -9,6 +9,7 @@ import { usePreferenceStore } from '@/stores/preference-store';
 import { DataSection } from '../export/data-section';
 import { Page } from '../layout/page';
 import { PrivacySettings } from '../lock/privacy-settings';
+import { PhotoSettingsRow } from '../photo/photo-settings-row';
 import { PromptSettingsRow } from '../prompts/prompt-settings-row';
 import { RemindersSettingsRow } from '../reminders/reminders-settings-row';
 import { ListRow } from '../ui/list-row';
@@ -32,6 +33,7 @@ export function SettingsPage() {
 					description="Place, weather, steps, activity and music"
 					onPress={() => router.navigate('/settings/context')}
 				/>
+				<PhotoSettingsRow />
 				<RemindersSettingsRow />
 				<PromptSettingsRow />
 			</RowGroup>

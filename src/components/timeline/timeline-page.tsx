@@ -9,6 +9,8 @@ import { useNewEntry } from '@/hooks/use-entry-navigation';
 import { EntryList } from '../entry-list/entry-list';
 import { BackupPrompt } from '../export/backup-prompt';
 import { Page } from '../layout/page';
+import { QuickPhotoButton } from '../photo/quick-photo-button';
+import { UploadFailureNotice } from '../photo/upload-failure';
 import { PromptCard } from '../prompts/prompt-card';
 import { IconButton } from '../ui/icon-button';
 import { StatusView } from '../ui/status-view';
@@ -33,6 +35,7 @@ export function TimelinePage() {
 			}
 			floatingButtons={
 				<>
+					<QuickPhotoButton />
 					<IconButton
 						variant="primary"
 						icon={Plus}
@@ -42,6 +45,7 @@ export function TimelinePage() {
 				</>
 			}
 		>
+			<UploadFailureNotice className="mx-4 mb-2" />
 			<EntryList
 				query={query}
 				header={<BackupPrompt hasEntries={Boolean(query.data?.length)} />}
