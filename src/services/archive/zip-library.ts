@@ -1,6 +1,6 @@
-// This build of zip.js needs no WebAssembly or worker: it uses CompressionStream where the engine
-// has it and its own JavaScript codec on Hermes. Expo provides the web streams.
-import { configure } from '@zip.js/zip.js/lib/zip-core-native.js';
+// zip.js's React Native build, used on every platform. It needs no WebAssembly or worker: it uses
+// CompressionStream where the engine has it and its own codec on Hermes. Expo provides the streams.
+import { configure } from '@zip.js/zip.js/index-native.cjs';
 
 configure({ useWebWorkers: false, chunkSize: 256 * 1024 });
 
@@ -12,4 +12,4 @@ export {
 	Uint8ArrayWriter,
 	ZipReader,
 	ZipWriter,
-} from '@zip.js/zip.js/lib/zip-core-native.js';
+} from '@zip.js/zip.js/index-native.cjs';

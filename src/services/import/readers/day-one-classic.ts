@@ -1,8 +1,5 @@
-import { parse } from 'fast-plist';
-
 import { toCelsius } from '@common/weather';
 
-import { ImportError } from '../import-error';
 import { parseTimestamp } from '../resolve-date';
 import type { ImportWarning, SourceEntry } from '../types';
 import { toEntryFields } from './context-fields';
@@ -16,6 +13,7 @@ import {
 	optionalText,
 	textList,
 } from './lenient-values';
+import { parsePropertyList } from './property-list';
 import type { ReaderContext } from './reader';
 
 const entrySchema = defineObject({
@@ -58,10 +56,7 @@ export function readClassicEntry(
 	xml: string,
 	{ file, attachments, deviceZone }: ReaderContext,
 ): SourceEntry {
-	// The parser accepts a document that ends early.
-	if (!xml.includes('</plist>'))
-		throw new ImportError('The file is incomplete: its end is missing.');
-	const entry = entrySchema.parse(parse(xml));
+	const entry = entrySchema.parse(parsePropertyList(xml));
 	const { location, weather, music } = entry;
 	const photo = entry.uuid && attachments.findFile(file, `../photos/${entry.uuid}`);
 	const warnings: ImportWarning[] = [];

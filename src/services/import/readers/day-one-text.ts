@@ -19,7 +19,7 @@ function removeEmphasisPadding(prose: string): string {
 	if (!prose.includes(ZERO_WIDTH_SPACE)) return prose;
 	return prose
 		.replace(
-			/(?<![\\*])(\*{1,3})([^*\s][^*\n]{0,2000})\1/g,
+			/(?<![\\*])(\*{1,3})([^*\s][^*\n]{0,2000})\1\u200b?/g,
 			(source, mark: string, padded: string) => {
 				const content = padded.replace(/^\u200b|\u200b$/g, '');
 				const word = content.trim();

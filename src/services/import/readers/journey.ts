@@ -1,7 +1,9 @@
 import { once } from 'es-toolkit/function';
+import { sum } from 'es-toolkit/math';
 import { NodeHtmlMarkdown } from 'node-html-markdown';
 
 import { deriveId } from '../derive-id';
+import { ImportError } from '../import-error';
 import { parseTimestamp } from '../resolve-date';
 import type { ImportWarning, SourceEntry } from '../types';
 import { toEntryFields } from './context-fields';
@@ -15,6 +17,9 @@ import {
 	textList,
 } from './lenient-values';
 import { findPhoto, type ReaderContext } from './reader';
+
+/** The HTML parser's time grows faster than linearly with their number. */
+const MAX_UNCLOSED_TAGS = 500;
 
 const entrySchema = defineObject({
 	id: optionalText,
@@ -43,7 +48,18 @@ const getHtmlConverter = once(
 	() => new NodeHtmlMarkdown({ bulletMarker: '-', emDelimiter: '*', maxConsecutiveNewlines: 2 }),
 );
 
+function countUnclosedTags(html: string): number {
+	const openCounts = new Map<string, number>();
+	for (const [, slash, name = ''] of html.matchAll(/<(\/?)(?!br|hr|img)([a-z]\w*)/gi)) {
+		openCounts.set(name, Math.max(0, (openCounts.get(name) ?? 0) + (slash ? -1 : 1)));
+	}
+	return sum([...openCounts.values()]);
+}
+
 function convertHtml(html: string): string {
+	if (countUnclosedTags(html) > MAX_UNCLOSED_TAGS) {
+		throw new ImportError(`The entry’s HTML has more than ${MAX_UNCLOSED_TAGS} unclosed tags.`);
+	}
 	return mapProseAndCode(getHtmlConverter().translate(html), removeRedundantEscapes);
 }
 

@@ -35,13 +35,22 @@ function isEntry(state: RecordState): boolean {
 	return state.kind === ENTRY_KIND && !isPurged(state);
 }
 
-/** What this device holds of `page`: the records, and the ids of the photos' originals. */
+/**
+ * What this device holds of `page`: the records, and the ids of the photos' originals. An
+ * unreferenced original does not count, since the clean-up may remove it at any moment.
+ */
 async function loadLocalPage(journal: Journal, page: readonly BackupRecord[]) {
 	const photoIds = page.flatMap(({ state }) => readPhotos(state)).map(({ id }) => id);
 	const photoRows = await journal.database.orm
 		.select({ id: photoStates.id })
 		.from(photoStates)
-		.where(and(isAnyOf(photoStates.id, photoIds), gt(photoStates.originalByteCount, 0)));
+		.where(
+			and(
+				isAnyOf(photoStates.id, photoIds),
+				gt(photoStates.originalByteCount, 0),
+				photoStates.isReferenced,
+			),
+		);
 	return {
 		localRecords: await loadRecords(
 			journal,
