@@ -6,7 +6,7 @@ import pretty from 'pino-pretty';
 
 import { readConfig } from '../server/config';
 import type { ServerContext } from '../server/context';
-import { CONNECTION_TIMEOUT_MS } from '../server/db/pool';
+import { CONNECTION_OPTIONS } from '../server/db/pool';
 import { createLogger, getErrorCode } from '../server/logger';
 import { storePassword } from '../server/services/account/passwords';
 import { findUser, getOrCreateUser } from '../server/services/account/users';
@@ -31,7 +31,7 @@ export interface DevServerUrls {
 async function runStatement(connectionString: string, sql: string): Promise<void> {
 	const client = new pg.Client({
 		connectionString,
-		connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+		...CONNECTION_OPTIONS,
 	});
 	await client.connect();
 	await client.query(sql).finally(() => client.end());

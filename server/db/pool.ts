@@ -5,7 +5,12 @@ import type { Pool, PoolClient } from 'pg';
 /** A pool, or the client of a transaction. */
 export type Queryable = Pick<Pool, 'query'>;
 
-export const CONNECTION_TIMEOUT_MS = 5000;
+export const CONNECTION_OPTIONS = {
+	connectionTimeoutMillis: 10_000,
+	// Detects a connection that a firewall or a failover dropped without closing it.
+	keepAlive: true,
+	keepAliveInitialDelayMillis: 30_000,
+};
 
 /**
  * Every frequent statement has an index. Without these settings, a plan cached while a table was
@@ -19,8 +24,7 @@ export function createPool(databaseUrl: string, size: number): Pool {
 	types.setTypeParser(pg.types.builtins.INT8, Number);
 	const pool = new pg.Pool({
 		connectionString: databaseUrl,
-		connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-		keepAlive: true,
+		...CONNECTION_OPTIONS,
 		max: size,
 		onConnect: (client) => client.on('error', noop).query(PLANNER_SETTINGS),
 		types,

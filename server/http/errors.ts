@@ -46,5 +46,7 @@ export function sendError(error: unknown, request: FastifyRequest, reply: Fastif
 	if (status >= 500) request.log.error({ err: error }, detail.message);
 	if (detail.retryAfterSeconds) reply.header('retry-after', detail.retryAfterSeconds);
 	if (status === 401) reply.header('www-authenticate', 'Bearer');
+	// Fastify would close the connection, and a client that is still sending would never read the error.
+	if (status === 413) reply.header('connection', 'keep-alive');
 	reply.status(status).send({ error: detail } satisfies ErrorResponse);
 }

@@ -106,7 +106,6 @@ it('answers 503 while PostgreSQL is unreachable, then resumes and listens again'
 	const write = createRecordWrite();
 	await database.setConnectionsAllowed(false);
 	expect(await database.terminateConnections()).toBeGreaterThan(0);
-	await expect.poll(database.terminateConnections, POLL_OPTIONS).toBe(0);
 	const responses = [
 		await device.pushRecords([write]),
 		await device.sendRequest('GET', '/health'),

@@ -30,8 +30,16 @@ export async function createTestDatabase() {
 		url: getDatabaseUrl(name),
 		/** Ends the connections to this database only, and returns their number. */
 		async terminateConnections() {
-			const sql = 'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1';
-			return (await queryDatabase(adminUrl, sql, [name])).length;
+			const rows = await queryDatabase(
+				adminUrl,
+				'SELECT pid, pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1',
+				[name],
+			);
+			// pg_terminate_backend only sends a signal.
+			const runningSql = 'SELECT FROM pg_stat_activity WHERE pid = ANY ($1)';
+			const processIds = rows.map((row) => row.pid);
+			while ((await queryDatabase(adminUrl, runningSql, [processIds])).length > 0);
+			return rows.length;
 		},
 		async setConnectionsAllowed(isAllowed: boolean) {
 			await queryDatabase(adminUrl, `ALTER DATABASE ${name} ALLOW_CONNECTIONS ${isAllowed}`);

@@ -6,7 +6,7 @@ import pg from 'pg';
 import type { Client, Pool } from 'pg';
 import type { Logger } from 'pino';
 
-import { CONNECTION_TIMEOUT_MS } from '../../db/pool';
+import { CONNECTION_OPTIONS } from '../../db/pool';
 import { ChangeSubscription } from './change-subscription';
 
 const CHANNEL = 'account_changes';
@@ -42,8 +42,7 @@ export class ChangeNotifier {
 	async startListening(): Promise<void> {
 		const listener = new pg.Client({
 			connectionString: this.databaseUrl,
-			connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-			keepAlive: true,
+			...CONNECTION_OPTIONS,
 		});
 		this.listener = listener;
 		listener.on('notification', ({ payload = '' }) => {
