@@ -4,8 +4,8 @@ import { useEffect, useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 
 import { useRuntime } from '@/hooks/use-runtime';
-import { retainPhotos } from '@/services/photo/photo-library';
 import { MAX_ENTRY_PHOTOS } from '@/services/photo/photo-error';
+import { retainPhotos } from '@/services/photo/photo-library';
 import { updatePhotoAddition, usePhotoAddition } from '@/stores/photo-addition-store';
 import type { EntryPhoto } from '@/types/entry';
 
@@ -17,6 +17,7 @@ import { AdditionNotices } from './addition-notices';
 import { PhotoImage } from './photo-image';
 import { PhotoViewer } from './photo-viewer';
 import { UploadFailureBadge, UploadFailureNotice } from './upload-failure';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 import { usePhotoActions } from './use-photo-actions';
 
 const TILE_CLASS_NAME = 'size-[60px] rounded-2xl';
@@ -58,6 +59,8 @@ function StripPhoto({ photo, ...props }: EditorPartProps & { readonly photo: Ent
 export function EditorPhotos({ entry, editor }: EditorPartProps) {
 	const { photoLibrary } = useRuntime();
 	const { pendingCount } = usePhotoAddition(entry.id);
+	// Above the keyboard, a small phone has room for the text or a lasting notice, not both.
+	const isKeyboardVisible = useIsKeyboardVisible();
 	const photoIds = entry.photos.map(({ id }) => id);
 	// If another device purges the entry, the next autosave revives it with the photos it opened with.
 	const [initialPhotoIds] = useState(photoIds);
@@ -96,7 +99,9 @@ export function EditorPhotos({ entry, editor }: EditorPartProps) {
 				</ScrollView>
 			)}
 			<AdditionNotices entryId={entry.id} />
-			<UploadFailureNotice photoIds={photoIds} className="mx-4 my-1" />
+			{!isKeyboardVisible && (
+				<UploadFailureNotice photoIds={photoIds} className="mx-4 my-1" />
+			)}
 		</>
 	);
 }

@@ -1,0 +1,4 @@
+/** A browser does not report its on-screen keyboard. */
+export function useIsKeyboardVisible(): boolean {
+	return false;
+}
