@@ -20,7 +20,7 @@ import { ChipStrip } from '../ui/chip';
 import { BottomInset } from './bottom-inset';
 import { DateChip } from './date-chip';
 import { EditorHeader, FullScreenHeader } from './editor-header';
-import type { EditorHandle } from './editor-part-props';
+import type { EditorControls } from './editor-part-props';
 import { EditorPreview } from './editor-preview';
 import { EntryTextField } from './entry-text-field';
 import { FormatBar } from './format-bar';
@@ -43,7 +43,7 @@ export function EditorLayout({ entry, autosaver, onClosed }: EditorLayoutProps) 
 	const insets = useSafeAreaInsets();
 	const fieldRef = useRef<TextFieldHandle>(null);
 	const [mode, setMode] = useEditorMode(fieldRef);
-	const editor = useMemo<EditorHandle>(
+	const editor = useMemo<EditorControls>(
 		() => ({
 			isNew: autosaver.session.isNew,
 			autosaver,

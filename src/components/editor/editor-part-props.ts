@@ -2,7 +2,7 @@ import type { Autosaver } from '@/services/editor/autosaver';
 import type { TextCommand } from '@/services/editor/text-edit';
 import type { Entry } from '@/types/entry';
 
-export interface EditorHandle {
+export interface EditorControls {
 	/** True if the entry was an empty draft when the editor opened. */
 	readonly isNew: boolean;
 	/** Holds the current text; `entry.text` lags behind it. */
@@ -14,5 +14,5 @@ export interface EditorHandle {
 /** What each part of the editor receives. Parts change other fields with `useEntryUpdater`. */
 export interface EditorPartProps {
 	readonly entry: Entry;
-	readonly editor: EditorHandle;
+	readonly editor: EditorControls;
 }
