@@ -4,6 +4,13 @@ require('react-native-gesture-handler/jestSetup');
 jest.mock('react-native-keyboard-controller', () =>
 	require('react-native-keyboard-controller/jest'),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({
+	__esModule: true,
+	default: 'DateTimePicker',
+	DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('expo-sensors', () => ({ Pedometer: {} }));
+jest.mock('expo-notifications', () => ({}));
 jest.mock('@lodev09/react-native-true-sheet', () =>
 	require('@lodev09/react-native-true-sheet/mock'),
 );
