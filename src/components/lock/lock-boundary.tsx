@@ -1,5 +1,6 @@
 import { useNavigationContainerRef } from 'expo-router';
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { NavigationState, PartialState } from 'expo-router/react-navigation';
+import { type ReactNode, useEffect } from 'react';
 
 import { useConfirmationStore } from '@/stores/confirmation-store';
 import { useLockStore } from '@/stores/lock-store';
@@ -8,11 +9,24 @@ import { LockPage } from './lock-page';
 import { dismissNativeSheets } from './native-sheets';
 import { SwitcherCover } from './switcher-cover';
 
-/** Calls `listener` when the journal locks, before anything has unmounted. */
-function subscribeToLocking(listener: () => void): () => void {
-	return useLockStore.subscribe((state, previous) => {
-		if (state.isLocked && !previous.isLocked) listener();
+type NavigatorState = NavigationState | PartialState<NavigationState>;
+
+/**
+ * The tab navigator clears its state when it unmounts. This copies it back from `saved`, unless a
+ * link has given its route other params meanwhile.
+ */
+function restoreNestedState<State extends NavigatorState>(
+	current: State,
+	saved: NavigatorState,
+): State {
+	const routes = current.routes.map((route) => {
+		const savedRoute = saved.routes.find(({ key }) => key === route.key);
+		if (!savedRoute?.state) return route;
+		if (route.state)
+			return { ...route, state: restoreNestedState(route.state, savedRoute.state) };
+		return route.params === savedRoute.params ? savedRoute : route;
 	});
+	return { ...current, routes };
 }
 
 function dismissOverlays(): void {
@@ -21,24 +35,24 @@ function dismissOverlays(): void {
 	useConfirmationStore.setState({ request: null });
 }
 
-/** The tab navigator clears its state when it unmounts. This puts it back for the next mount. */
-function useNavigationRetention(isLocked: boolean): void {
-	const container = useNavigationContainerRef();
-	const stateRef = useRef<ReturnType<typeof container.getRootState>>(undefined);
-	useEffect(
-		() => subscribeToLocking(() => (stateRef.current = container.getRootState())),
-		[container],
-	);
-	useEffect(() => {
-		if (isLocked && stateRef.current) container.resetRoot(stateRef.current);
-	}, [container, isLocked]);
-}
-
 /** Unmounts `children` while the journal is locked. An editor saves its draft as it unmounts. */
 export function LockBoundary({ children }: { readonly children: ReactNode }) {
 	const isLocked = useLockStore((state) => state.isLocked);
-	useNavigationRetention(isLocked);
-	useEffect(() => subscribeToLocking(dismissOverlays), []);
+	const container = useNavigationContainerRef();
+	useEffect(() => {
+		let stateAtLocking: NavigationState | undefined;
+		// A store listener runs before React has unmounted or mounted anything.
+		return useLockStore.subscribe((state, previous) => {
+			if (state.isLocked === previous.isLocked) return;
+			if (state.isLocked) {
+				stateAtLocking = container.getRootState();
+				dismissOverlays();
+			} else if (stateAtLocking) {
+				container.resetRoot(restoreNestedState(container.getState(), stateAtLocking));
+			}
+		});
+	}, [container]);
+
 	if (isLocked) return <LockPage />;
 	return (
 		<>
