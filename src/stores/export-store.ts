@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { ExportProgress } from '@/services/export/export-source';
+import type { Progress } from '@/services/archive/checkpoint';
 
 export type FileFormat = 'pdf' | 'backup' | 'markdown';
 export type MailFormat = 'mail-pdf' | 'mail-html' | 'mail-text';
@@ -23,7 +23,7 @@ export interface ExportResult {
 }
 
 export type ExportStatus =
-	| { readonly name: 'running'; readonly progress: ExportProgress | null }
+	| { readonly name: 'running'; readonly progress: Progress | null }
 	| { readonly name: 'failed'; readonly message: string }
 	| { readonly name: 'finished'; readonly result: ExportResult; readonly isDeliveryDue: boolean };
 

@@ -20,9 +20,12 @@ export async function interceptPrintDialog(page: Page): Promise<void> {
 
 /** Waits until the app prints, and returns the address of the printed document. */
 export async function waitForPrintDialog(page: Page): Promise<string> {
-	return String(
-		await page.locator('iframe[data-printing]').getAttribute('src', { timeout: 60_000 }),
+	const address = await page.waitForFunction(
+		() => document.querySelector('iframe[data-printing]')?.getAttribute('src'),
+		undefined,
+		{ timeout: 60_000 },
 	);
+	return String(await address.jsonValue());
 }
 
 /** Acts as "Save as PDF": Chromium's print engine renders the printed document, then the dialog closes. */

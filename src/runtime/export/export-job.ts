@@ -1,8 +1,8 @@
 import { throttle } from 'es-toolkit/function';
 
 import { describeError } from '@/errors/user-error';
+import type { Progress } from '@/services/archive/checkpoint';
 import type { ExportFilter } from '@/services/export/export-filter';
-import type { ExportProgress } from '@/services/export/export-source';
 import {
 	type ExportKind,
 	type ExportOutput,
@@ -45,7 +45,7 @@ export async function runExportJob(
 			useExportStore.setState({ job: { kind, directoryName, controller, status } });
 	};
 	const onProgress = throttle(
-		(progress: ExportProgress) => setStatus({ name: 'running', progress }),
+		(progress: Progress) => setStatus({ name: 'running', progress }),
 		PROGRESS_INTERVAL_MS,
 	);
 	let isForeground = true;

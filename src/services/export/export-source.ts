@@ -1,10 +1,10 @@
 import { chunk } from 'es-toolkit/array';
 
 import type { Entry } from '@/types/entry';
-import { createTimeSlicer } from '@/utils/time-slice';
 import type { StylesheetOptions } from '@common/document/stylesheet';
 import type { DocumentEntry, DocumentLocale } from '@common/document/types';
 
+import { createCheckpoint, type TaskOptions } from '../archive/checkpoint';
 import { loadEntries } from '../entry/entry-store';
 import type { Journal } from '../journal';
 
@@ -16,20 +16,13 @@ export interface OutgoingPhoto {
 	readonly height: number;
 }
 
-export interface ExportProgress {
-	readonly completedCount: number;
-	readonly totalCount: number;
-}
-
 /** The entries of a document and what is needed to render them. */
-export interface ExportSource {
+export interface ExportSource extends TaskOptions {
 	readonly journal: Journal;
 	/** Oldest first. */
 	readonly entryIds: readonly string[];
 	readonly locale: DocumentLocale;
 	readonly style: StylesheetOptions;
-	readonly signal?: AbortSignal;
-	readonly onProgress?: (progress: ExportProgress) => void;
 	/** Renders an upright JPEG without metadata. Null if the photo is unavailable. */
 	readonly renderPhoto: (photoId: string, maxEdge: number) => Promise<OutgoingPhoto | null>;
 }
@@ -43,14 +36,13 @@ export async function* iterateEntries({
 	signal,
 	onProgress,
 }: ExportSource): AsyncGenerator<Entry> {
-	const yieldIfDue = createTimeSlicer();
+	const passCheckpoint = createCheckpoint(signal);
 	let completedCount = 0;
 	for (const batchIds of chunk(entryIds, BATCH_SIZE)) {
 		for (const entry of await loadEntries(journal, batchIds)) {
-			if (signal?.aborted) throw new Error('The export was aborted by its signal');
+			await passCheckpoint();
 			yield entry;
 			onProgress?.({ completedCount: ++completedCount, totalCount: entryIds.length });
-			await yieldIfDue();
 		}
 	}
 }
