@@ -48,10 +48,10 @@ export function TimelinePage() {
 			<UploadFailureNotice className="mx-4 mb-2" />
 			<EntryList
 				query={query}
-				header={<BackupPrompt hasEntries={Boolean(query.data?.length)} />}
 				header={
 					<>
 						<UpdateNotice />
+						<BackupPrompt hasEntries={Boolean(query.data?.length)} />
 						<PromptCard />
 					</>
 				}
