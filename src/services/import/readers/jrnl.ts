@@ -59,7 +59,7 @@ function readHeader(line: string, lineIndex: number): Header | null {
 	const date = readLeadingDate(line.slice(opening.length, MAX_TIMESTAMP_LENGTH));
 	if (!date) return null;
 	const rest = line.slice(opening.length + date.source.length);
-	const closing = (opening ? /^[ a-z]{0,10}\]/i : /^(\s|$)/).exec(rest);
+	const closing = (opening ? /^[ a-z]{0,10}\](?!\()/i : /^(\s|$)/).exec(rest);
 	if (!closing || !(opening || date.time)) return null;
 	return { lineIndex, date, isBracketed: opening !== '', title: rest.slice(closing[0].length) };
 }
