@@ -1,3 +1,4 @@
+import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as Notifications from 'expo-notifications';
@@ -134,6 +135,10 @@ it('drops overlays on locking, and opens a link that arrived while locked', asyn
 	await leaveAndReturn();
 	expect(screen.queryByText(/A private/, { includeHiddenElements: true })).toBeNull();
 	expect(await answer).toBe(false);
+	expect(TrueSheet.dismissAll).toHaveBeenCalled();
+	await enterPasscode('1234');
+	expect(await screen.findByRole('tab', { name: 'Starred', selected: true })).toBeOnTheScreen();
+	await leaveAndReturn();
 
 	await act(async () => {
 		for (const [, listener] of addLinkListener.mock.calls)
@@ -237,7 +242,7 @@ it('check 11: schedules exact triggers, and a tap opens the editor with the prom
 });
 
 it('links to the system settings when notifications are denied', async () => {
-	const denial = { status: 'denied', granted: false };
+	const denial = { status: 'denied', granted: false, canAskAgain: false };
 	notificationMocks.getPermissionsAsync.mockResolvedValueOnce(
 		denial as Notifications.NotificationPermissionsStatus,
 	);

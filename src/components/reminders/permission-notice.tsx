@@ -21,7 +21,7 @@ function SystemSettingsLink() {
 		<>
 			<Touchable
 				role="link"
-				className="-my-2 min-h-11 justify-center"
+				className="min-h-11 justify-center"
 				onPress={() =>
 					openSettings ? openSettings().catch(showErrorToast) : setIsHelpOpen(true)
 				}
@@ -72,11 +72,10 @@ export function PermissionNotice({ hasActiveReminder }: { readonly hasActiveRemi
 			title="Notifications are off"
 			message="Reminders can’t appear until you allow them."
 		>
-			{status === 'denied' ? (
-				<SystemSettingsLink />
-			) : (
+			{status === 'undetermined' && (
 				<Button isCompact label="Allow notifications" onPress={requestNotifications} />
 			)}
+			<SystemSettingsLink />
 		</Notice>
 	);
 }

@@ -106,7 +106,7 @@ export function ReminderSheet({ reminder, isNew, onSave, onResume, onClosed }: R
 						? 'Starts your entry. With a passcode set, the notification doesn’t show it.'
 						: 'Shows in the notification and starts your entry.'
 				}
-				className="min-h-20"
+				className="min-h-20 web:resize-none"
 			/>
 			<ErrorLine message={errors.root?.message} />
 			<View className="gap-2">

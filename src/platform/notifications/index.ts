@@ -42,9 +42,10 @@ async function removeOtherNotifications(keptIdentifiers: ReadonlySet<string>): P
 
 export const notifications: Notifications | null = {
 	async getAccess() {
-		const { granted, status } = await ExpoNotifications.getPermissionsAsync();
-		if (status === ExpoNotifications.PermissionStatus.DENIED) return 'denied';
-		return granted ? 'granted' : 'undetermined';
+		const { status, canAskAgain } = await ExpoNotifications.getPermissionsAsync();
+		if (status === ExpoNotifications.PermissionStatus.GRANTED) return 'granted';
+		// Android 13 reports `denied` before it has ever asked.
+		return canAskAgain ? 'undetermined' : 'denied';
 	},
 	async requestAccess() {
 		await createChannel();
