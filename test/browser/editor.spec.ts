@@ -111,6 +111,11 @@ test('the entry page renders Markdown, and stars, copies and deletes', async ({
 	await expect(body.locator('sub')).toHaveText('2');
 	await expect(body.locator('a')).toHaveAttribute('href', 'https://example.org/tides');
 	await expect(body.getByText('يوم جميل')).toHaveCSS('direction', 'rtl');
+	await expect(body.getByText('「東京」', { exact: true })).toHaveCSS('font-weight', '700');
+	await expect(body.getByText('「東京」', { exact: true })).toHaveCSS(
+		'font-synthesis-weight',
+		'auto',
+	);
 	await expect(body).toContainText(unsafeText);
 	await expect(body).toContainText('The end.');
 

@@ -14,6 +14,8 @@ export const MONOSPACE_FONT = Platform.select({
 });
 export const CODE_SCALE = 0.85;
 
+/** Scripts that the bundled fonts lack. A browser may have to synthesize their bold. */
+const FALLBACK_SCRIPT = /[\u0590-\u1cff\u2e80-\ud7af]/;
 const RIGHT_TO_LEFT_STYLE: TextStyle = { writingDirection: 'rtl', textAlign: 'right' };
 
 function getSpanStyle(
@@ -70,9 +72,11 @@ interface RichTextProps extends TextProps {
 export function RichText({ spans, isBold = false, isMuted, style, ...props }: RichTextProps) {
 	const theme = useMarkdownTheme();
 	const { font, palette } = theme;
+	const usesFallbackFont = spans.some(({ text }) => FALLBACK_SCRIPT.test(text));
 	return (
 		<Text
 			selectable
+			className={usesFallbackFont ? 'web:[font-synthesis-weight:auto]' : undefined}
 			style={[
 				font.bodyStyle,
 				{ color: isMuted ? palette.muted : palette.foreground },
