@@ -19,7 +19,15 @@ const listLocalOnlyEntries: LocalOnlyDataSource = async ({ journal }, hasSession
 	return entryCount > 0 ? [formatCount(entryCount, 'entry', 'entries')] : [];
 };
 
-const SOURCES: readonly LocalOnlyDataSource[] = [listLocalOnlyEntries, listLocalOnlyPhotos];
+/** The server cannot tell whether another device has the key, so this always warns. */
+const listEncryptionKey: LocalOnlyDataSource = async () =>
+	useAccountStore.getState().cipher
+		? [
+				'This device’s encryption key. You will need your recovery code to read your journal here again.',
+			]
+		: [];
+
+const SOURCES: readonly LocalOnlyDataSource[] = [listLocalOnlyEntries, listLocalOnlyPhotos, listEncryptionKey];
 
 export async function listLocalOnlyData(runtime: Runtime): Promise<string[]> {
 	const hasSession = isSignedIn(useAccountStore.getState());

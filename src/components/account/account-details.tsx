@@ -1,0 +1,74 @@
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import RectangleEllipsis from 'lucide-react-native/icons/rectangle-ellipsis';
+import { useState } from 'react';
+
+import { useAccountQuery, useReauthentication } from '@/hooks/use-account';
+import { useAccountStore } from '@/stores/account-store';
+import { formatNumber } from '@/utils/format-number';
+
+import { Button } from '../ui/button';
+import { ListRow } from '../ui/list-row';
+import { RowGroup } from '../ui/row-group';
+import { Sheet } from '../ui/sheet';
+import { Text } from '../ui/text';
+import { ErrorMessage } from './error-message';
+import { PasswordForm } from './password-form';
+
+function formatStorage(byteCount: number): string {
+	const [unit, unitBytes] = byteCount >= 1e9 ? ['GB', 1e9] : ['MB', 1e6];
+	return `${formatNumber(Math.ceil((10 * byteCount) / unitBytes) / 10)} ${unit}`;
+}
+
+/** Storage and password. While the server is unreachable, the device list says so. */
+export function AccountDetails() {
+	const serverUrl = useAccountStore((state) => state.serverUrl);
+	const { data } = useAccountQuery();
+	const reauthentication = useReauthentication();
+	const [isSheetOpen, setIsSheetOpen] = useState(false);
+	if (!data) return null;
+
+	const { user, usedBytes, quotaBytes, isSessionFresh } = data;
+	const title = user.hasPassword ? 'Change password' : 'Set a password';
+	return (
+		<>
+			<RowGroup label="Server">
+				<ListRow
+					icon={HardDrive}
+					title={serverUrl?.replace(/^https?:\/\//, '') ?? ''}
+					description={`${formatStorage(usedBytes)} of ${formatStorage(quotaBytes)} used`}
+				/>
+				<ListRow
+					icon={RectangleEllipsis}
+					title={title}
+					onPress={() => setIsSheetOpen(true)}
+				/>
+			</RowGroup>
+			<Sheet title={title} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+				{(isSessionFresh || user.hasPassword) && (
+					<PasswordForm
+						needsCurrentPassword={!isSessionFresh}
+						onSaved={() => setIsSheetOpen(false)}
+					/>
+				)}
+				{!isSessionFresh && (
+					<>
+						<Text tone="muted" className="px-1">
+							{user.hasPassword
+								? 'Forgotten it? Sign'
+								: 'To be sure that it’s you, sign'}{' '}
+							in again with an emailed link, then come back here. Your entries stay on
+							this device.
+						</Text>
+						<ErrorMessage error={reauthentication.error} />
+						<Button
+							label="Email me a link"
+							variant="secondary"
+							isBusy={reauthentication.isPending}
+							onPress={reauthentication.mutate}
+						/>
+					</>
+				)}
+			</Sheet>
+		</>
+	);
+}

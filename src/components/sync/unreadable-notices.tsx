@@ -1,0 +1,74 @@
+import { countBy } from 'es-toolkit/array';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import { useDeviceValue } from '@/hooks/use-device-value';
+import { useOpenJournal } from '@/hooks/use-runtime';
+import type { Journal } from '@/services/journal';
+import { SYNC_CHECKPOINT } from '@/services/sync/sync-values';
+import {
+	acceptPlaintextRows,
+	replaceDamagedRows,
+	rereadAllRows,
+} from '@/services/sync/unreadable-rows';
+import { useSyncStore } from '@/stores/sync-store';
+import { showErrorToast } from '@/stores/toast';
+import { formatCount } from '@/utils/format-number';
+
+import { Button } from '../ui/button';
+import { Notice } from '../ui/notice';
+
+const NOTICES = [
+	{
+		reason: 'damaged',
+		title: 'couldn’t be read',
+		message: 'The server’s copy is damaged or was altered. Nothing on this device has changed.',
+		actionLabel: 'Repair from this device',
+		runAction: replaceDamagedRows,
+	},
+	{
+		reason: 'newerFormat',
+		title: 'came from a newer Yestern',
+		message: 'Update the app on this device, then check again.',
+		actionLabel: 'Check again',
+		runAction: rereadAllRows,
+	},
+	{
+		reason: 'plaintext',
+		title: 'arrived without encryption',
+		message:
+			'This is expected while another device is still encrypting your journal, or after the server was restored from a backup. Otherwise it may not be your writing.',
+		actionLabel: 'Accept and encrypt',
+		runAction: acceptPlaintextRows,
+	},
+] as const;
+
+/** Reports the server's rows that sync has set aside. */
+export function UnreadableNotices() {
+	const journal = useOpenJournal();
+	const [checkpoint] = useDeviceValue(SYNC_CHECKPOINT);
+	const rowCounts = countBy(
+		Object.values(checkpoint?.unreadableRows ?? {}),
+		({ reason }) => reason,
+	);
+	const applyChoice = (runAction: (journal: Journal) => Promise<void>) =>
+		runAction(journal).then(() => useSyncStore.getState().syncNow?.(), showErrorToast);
+
+	return NOTICES.filter(({ reason }) => rowCounts[reason] > 0).map(
+		({ reason, title, message, actionLabel, runAction }) => (
+			<Notice
+				key={reason}
+				isError
+				icon={TriangleAlert}
+				title={`${formatCount(rowCounts[reason], 'entry', 'entries')} ${title}`}
+				message={message}
+			>
+				<Button
+					isCompact
+					variant="secondary"
+					label={actionLabel}
+					onPress={() => void applyChoice(runAction)}
+				/>
+			</Notice>
+		),
+	);
+}

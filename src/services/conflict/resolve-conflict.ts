@@ -1,0 +1,37 @@
+import { MAX_ENTRY_LENGTH } from '@/constants/limits';
+import type { Entry } from '@/types/entry';
+
+import { addEntries, updateEntries } from '../entry/entry-store';
+import { replaceEntryText } from '../entry/entry-updates';
+import type { Journal } from '../journal';
+
+const VERSION_SEPARATOR = '\n\n---\n\n';
+
+/** Replaces the versions in `entry` with `text`. One that has arrived since stays. */
+export function keepVersion(journal: Journal, entry: Entry, text: string): Promise<void> {
+	return updateEntries(journal, [entry.id], replaceEntryText(text, entry.texts));
+}
+
+export function canJoinVersions({ texts }: Entry): boolean {
+	return texts.join(VERSION_SEPARATOR).length <= MAX_ENTRY_LENGTH;
+}
+
+/** Joins the versions. If they are too long for one entry, each further one becomes an entry. */
+export async function keepAllVersions(journal: Journal, entry: Entry): Promise<void> {
+	const { texts, createdAt, timeZone, manualTags: tags, source } = entry;
+	if (canJoinVersions(entry))
+		return keepVersion(journal, entry, texts.filter(Boolean).join(VERSION_SEPARATOR));
+	await addEntries(
+		journal,
+		texts
+			.slice(1)
+			.map((text) => ({
+				id: journal.generateId(),
+				text,
+				date: { createdAt, timeZone },
+				tags,
+				source,
+			})),
+	);
+	await keepVersion(journal, entry, entry.text);
+}

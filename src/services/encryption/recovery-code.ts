@@ -1,0 +1,37 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { base32crockford } from '@scure/base';
+import { chunk } from 'es-toolkit/array';
+
+import { UserError } from '@/errors/user-error';
+
+export const RECOVERY_SECRET_BYTE_COUNT = 18;
+const CHECKSUM_BYTE_COUNT = 2;
+const CODE_LENGTH = 32;
+const GROUP_LENGTH = 4;
+const TYPO_MESSAGE = 'There’s a typo in that code. Check it and try again.';
+
+function encodeSecret(secret: Uint8Array): string {
+	return base32crockford.encode(
+		Uint8Array.of(...secret, ...sha256(secret).subarray(0, CHECKSUM_BYTE_COUNT)),
+	);
+}
+
+export function formatRecoveryCode(secret: Uint8Array): string {
+	return chunk([...encodeSecret(secret)], GROUP_LENGTH)
+		.map((group) => group.join(''))
+		.join(' ');
+}
+
+/** Ignores case, width, spaces and dashes, and reads O as 0 and I or L as 1. */
+export function parseRecoveryCode(text: string): Uint8Array {
+	const code = text.normalize('NFKC').replace(/[\s\u200b\u2010-\u2015-]/g, '');
+	if (code.length !== CODE_LENGTH)
+		throw new UserError(
+			`A recovery code has ${CODE_LENGTH} letters and digits. This has ${code.length}.`,
+		);
+	if (/[^0-9a-tv-z]/i.test(code)) throw new UserError(TYPO_MESSAGE);
+	const bytes = base32crockford.decode(code);
+	const secret = bytes.subarray(0, RECOVERY_SECRET_BYTE_COUNT);
+	if (encodeSecret(secret) !== base32crockford.encode(bytes)) throw new UserError(TYPO_MESSAGE);
+	return secret;
+}

@@ -1,0 +1,125 @@
+import { eq, sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+
+import { records } from '@/db/schema/records';
+import { compileStatement, sqlBuilder } from '@/db/statements';
+import { RequestError } from '@/errors/request-error';
+import { createTimeSlicer } from '@/utils/time-slice';
+import type { PullResponse, RecordRow } from '@common/api/sync';
+
+import { writeDeviceValue } from '../device-values';
+import { mergeRecords } from '../record/merge';
+import { loadRecords, type RecordChange, writeRecords } from '../record/record-store';
+import { decodeRow } from './payload';
+import { loadCheckpoint, type SyncSession } from './sync-session';
+import { SYNC_CHECKPOINT, type UnreadableReason } from './sync-values';
+
+const DECODE_CHUNK_SIZE = 250;
+
+const isRecord = eq(records.id, sql.placeholder('id'));
+
+/** The stored state descends from the pushed one, so no merge is needed. */
+const confirmPush = compileStatement<{ id: string; updatedAt: number; sentJson: string }>(
+	sqlBuilder
+		.update(records)
+		.set({
+			baseUpdatedAt: sql`${sql.placeholder('updatedAt')}`,
+			isPending: sql`${records.state} != ${sql.placeholder('sentJson')}`,
+		})
+		.where(isRecord),
+);
+
+export const updateSyncStatus = compileStatement<{
+	id: string;
+	updatedAt: number | null;
+	isPending: number;
+}>(
+	sqlBuilder
+		.update(records)
+		.set({
+			baseUpdatedAt: sql`${sql.placeholder('updatedAt')}`,
+			isPending: sql`${sql.placeholder('isPending')}`,
+		})
+		.where(isRecord),
+);
+
+async function decodeRows({ cipher }: SyncSession, rows: readonly RecordRow[]) {
+	const yieldIfBusy = createTimeSlicer();
+	const decodedRows = [];
+	for (const rowChunk of chunk(rows, DECODE_CHUNK_SIZE)) {
+		if (decodedRows.length > 0) await yieldIfBusy();
+		const decoding = rowChunk.map(async (row) => ({
+			row,
+			remote: await decodeRow(cipher, row),
+		}));
+		decodedRows.push(...(await Promise.all(decoding)));
+	}
+	return decodedRows;
+}
+
+/** Merges the page that follows the cursor `since`, and stores its cursor, in one transaction. */
+export async function applyPage(
+	session: SyncSession,
+	since: string | null,
+	page: PullResponse,
+): Promise<void> {
+	const { journal, cipher, sentStates } = session;
+	const getSentJson = ({ id, writeId, payload }: RecordRow) =>
+		payload === null ? sentStates.get(writeId)?.get(id) : undefined;
+	const decodedRows = await decodeRows(
+		session,
+		page.rows.filter((row) => !getSentJson(row)),
+	);
+
+	await journal.database.write(async (transaction) => {
+		const checkpoint = await loadCheckpoint(session);
+		if (checkpoint.cursor !== since) throw new RequestError('cancelled');
+		const unreadableRows = new Map(Object.entries(checkpoint.unreadableRows));
+		for (const row of page.rows) {
+			unreadableRows.delete(row.id);
+			session.rejections.delete(row.id);
+			const sentJson = getSentJson(row);
+			if (sentJson)
+				transaction.add(confirmPush({ id: row.id, updatedAt: row.updatedAt, sentJson }));
+		}
+
+		const storedRecords = await loadRecords(
+			journal,
+			decodedRows.map(({ row }) => row.id),
+		);
+		const changes: RecordChange[] = [];
+		const skipRow = ({ id, updatedAt }: RecordRow, reason: UnreadableReason) => {
+			unreadableRows.set(id, { updatedAt, reason });
+			// The device's copy, if it has one, may now be the only intact one.
+			transaction.add(updateSyncStatus({ id, updatedAt: null, isPending: 1 }));
+		};
+		for (const { row, remote } of decodedRows) {
+			if (typeof remote === 'string') {
+				skipRow(row, remote);
+				continue;
+			}
+			const { id, updatedAt } = row;
+			const previous = storedRecords.get(id);
+			const state = previous ? mergeRecords(previous.state, remote) : remote;
+			const needsEncryption = cipher !== null && row.keyId === null;
+			const isPending = needsEncryption || !isEqual(state, remote);
+			if (previous && isEqual(state, previous.state))
+				transaction.add(updateSyncStatus({ id, updatedAt, isPending: Number(isPending) }));
+			else if (needsEncryption && !checkpoint.acceptsPlaintext) skipRow(row, 'plaintext');
+			else
+				changes.push({
+					id,
+					previous,
+					state,
+					syncStatus: { baseUpdatedAt: updatedAt, isPending },
+				});
+		}
+		await writeRecords(journal, transaction, changes, 'sync');
+		writeDeviceValue(journal, transaction, SYNC_CHECKPOINT, {
+			cursor: page.cursor,
+			lastSyncTime: journal.getTime(),
+			unreadableRows: Object.fromEntries(unreadableRows),
+		});
+	});
+}

@@ -1,0 +1,57 @@
+import { noop } from 'es-toolkit/function';
+
+import { type PullResponse, pullResponseSchema } from '@common/api/sync';
+
+import { reconcileKey, requireKey } from '../encryption/key-registration';
+import { applyPage } from './apply-page';
+import { loadCheckpoint, type SyncSession } from './sync-session';
+
+/**
+ * Merges every page after the stored cursor and returns the number of rows. With `holdSeconds`
+ * the server holds an empty first page until something changes.
+ */
+export async function pullChanges(session: SyncSession, holdSeconds = 0): Promise<number> {
+	const { journal, api, cipher, signal, sentStates } = session;
+	const knownWriteIds = [...sentStates.keys()];
+	const fetchPage = (since: string | null, timeoutSeconds = 0): Promise<PullResponse> =>
+		api.requestJson(
+			{
+				method: 'GET',
+				path: '/sync',
+				query: {
+					since: since ?? undefined,
+					limit: session.pullRowCount,
+					timeoutSeconds,
+					knownWriteIds: knownWriteIds.join(',') || undefined,
+				},
+				timeoutMs: session.timeoutMs + timeoutSeconds * 1000,
+				signal,
+			},
+			pullResponseSchema,
+		);
+
+	let { cursor } = await journal.database.write(() => loadCheckpoint(session));
+	let nextPage: Promise<PullResponse> | null = fetchPage(cursor, holdSeconds);
+	let rowCount = 0;
+	while (nextPage) {
+		const page: PullResponse = await nextPage;
+		if (page.keyId !== null && page.keyId !== cipher?.keyId)
+			await requireKey(session, page.keyId);
+		if (page.keyId === null && cipher) await reconcileKey(session, cipher.keyId);
+		// Downloads while this page is stored. Its failure surfaces at the `await` above.
+		nextPage = page.hasMore ? fetchPage(page.cursor) : null;
+		nextPage?.catch(noop);
+		await applyPage(session, cursor, page);
+		cursor = page.cursor;
+		rowCount += page.rows.length;
+		if (page.hasMore && knownWriteIds.length === 0)
+			session.onProgress?.({
+				direction: 'pull',
+				completedCount: rowCount,
+				totalCount: Math.max(rowCount, page.recordCount),
+			});
+	}
+	for (const writeId of knownWriteIds) sentStates.delete(writeId);
+	journal.events.emit('pullFinished');
+	return rowCount;
+}

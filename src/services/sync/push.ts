@@ -1,0 +1,148 @@
+import { gt, sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit/math';
+
+import { records } from '@/db/schema/records';
+import { hasErrorCode, RequestError } from '@/errors/request-error';
+import { pushResponseSchema } from '@common/api/sync';
+
+import { encodeRecord, type PendingRecord } from './payload';
+import { loadCheckpoint, type SyncSession } from './sync-session';
+
+/** Characters of state JSON in a request of more than one record. */
+const MAX_REQUEST_LENGTH = 1_500_000;
+/** Bounds the memory of `sentStates` and the `knownWriteIds` of the next pull. */
+const MAX_UNCONFIRMED_WRITES = 30;
+
+export interface PushOutcome {
+	readonly acceptedCount: number;
+	/** Records refused for an outdated base or key, which a pull brings up to date. */
+	readonly outdatedCount: number;
+}
+
+const EMPTY_OUTCOME: PushOutcome = { acceptedCount: 0, outdatedCount: 0 };
+
+function addOutcomes(left: PushOutcome, right: PushOutcome): PushOutcome {
+	return {
+		acceptedCount: left.acceptedCount + right.acceptedCount,
+		outdatedCount: left.outdatedCount + right.outdatedCount,
+	};
+}
+
+/** The bases and the cursor come from one snapshot, so the server can tell if it never issued them. */
+function loadBatch(session: SyncSession, afterId: string) {
+	const { database } = session.journal;
+	return database.write(async () => {
+		const { cursor, unreadableRows } = await loadCheckpoint(session);
+		const rows = await database.orm
+			.select({
+				id: records.id,
+				baseUpdatedAt: records.baseUpdatedAt,
+				json: sql<string>`${records.state}`,
+			})
+			.from(records)
+			.where(sql`is_pending and ${gt(records.id, afterId)}`)
+			.orderBy(records.id)
+			.limit(session.pushRecordCount);
+		return {
+			cursor,
+			batch: rows.filter(
+				({ id, json }) => !unreadableRows[id] && session.rejections.get(id)?.json !== json,
+			),
+			lastId: rows[session.pushRecordCount - 1]?.id,
+		};
+	});
+}
+
+async function postRecords(
+	session: SyncSession,
+	cursor: string | null,
+	batch: readonly PendingRecord[],
+): Promise<PushOutcome> {
+	const { api, cipher, signal, timeoutMs, sentStates, rejections } = session;
+	const writes = await Promise.all(batch.map((record) => encodeRecord(cipher, record)));
+	const { writeId, results } = await api.requestJson(
+		{ method: 'POST', path: '/sync', body: { cursor, records: writes }, timeoutMs, signal },
+		pushResponseSchema,
+	);
+	if (results.length !== batch.length) throw new RequestError('invalid_response');
+	if (writeId && sentStates.size < MAX_UNCONFIRMED_WRITES)
+		sentStates.set(writeId, new Map(batch.map(({ id, json }) => [id, json])));
+
+	const outcome = { ...EMPTY_OUTCOME };
+	for (const [index, { id, json }] of batch.entries()) {
+		const detail = results[index]?.error;
+		const error = detail && new RequestError(detail.code, detail);
+		rejections.delete(id);
+		if (!error) outcome.acceptedCount++;
+		else if (hasErrorCode(error, 'stale_base', 'encryption_required', 'unknown_key'))
+			outcome.outdatedCount++;
+		else rejections.set(id, { json, error });
+	}
+	return outcome;
+}
+
+function isCausedByRecord({ code, detail }: RequestError): boolean {
+	return code === 'too_large' || detail?.field?.startsWith('records.') === true;
+}
+
+/** Halves a batch that is too large or is refused whole, so that one record blocks no other. */
+async function sendBatch(
+	session: SyncSession,
+	cursor: string | null,
+	batch: readonly PendingRecord[],
+): Promise<PushOutcome> {
+	const [first] = batch;
+	if (!first) return EMPTY_OUTCOME;
+	try {
+		if (batch.length === 1 || sumBy(batch, ({ json }) => json.length) <= MAX_REQUEST_LENGTH)
+			return await postRecords(session, cursor, batch);
+	} catch (error) {
+		if (!(error instanceof RequestError && isCausedByRecord(error))) throw error;
+		if (batch.length === 1) {
+			session.rejections.set(first.id, { json: first.json, error });
+			return EMPTY_OUTCOME;
+		}
+	}
+	const middleIndex = Math.ceil(batch.length / 2);
+	return addOutcomes(
+		await sendBatch(session, cursor, batch.slice(0, middleIndex)),
+		await sendBatch(session, cursor, batch.slice(middleIndex)),
+	);
+}
+
+/** Sends pending records. It changes nothing in the database: only a pull marks a record synced. */
+export async function pushChanges(
+	session: SyncSession,
+	{
+		maxBatchCount = 25,
+		onBatchSent,
+	}: { maxBatchCount?: number; onBatchSent?: (acceptedCount: number) => void } = {},
+): Promise<PushOutcome> {
+	let outcome = EMPTY_OUTCOME;
+	let batchCount = 0;
+	let nextId: Promise<string | undefined> = Promise.resolve('');
+
+	async function sendBatches(): Promise<void> {
+		while (batchCount < maxBatchCount) {
+			batchCount++;
+			const loading = nextId.then((afterId) =>
+				afterId === undefined ? null : loadBatch(session, afterId),
+			);
+			nextId = loading.then(
+				(loaded) => loaded?.lastId,
+				() => undefined,
+			);
+			const loaded = await loading;
+			if (!loaded) return;
+			const batchOutcome = await sendBatch(session, loaded.cursor, loaded.batch);
+			outcome = addOutcomes(outcome, batchOutcome);
+			// Refused records must not use up the limit, or those after them would never be sent.
+			if (batchOutcome.acceptedCount + batchOutcome.outdatedCount === 0) batchCount--;
+			onBatchSent?.(batchOutcome.acceptedCount);
+		}
+	}
+
+	// Two senders: one encodes its batch while the server stores the other's.
+	await Promise.all([sendBatches(), sendBatches()]).finally(() => (batchCount = Infinity));
+	return outcome;
+}

@@ -1,0 +1,55 @@
+import { getButton, test, writeEntry } from '../support/browser';
+import { createConflict } from '../support/conflict';
+import { captureScreen } from '../support/screenshots';
+import { submitCredentials, submitRecoveryCode } from '../support/sign-in';
+
+test('sign-in, encryption, account and conflict', async ({ page, server, openDevice }) => {
+	const account = await server.createAccount('writer@example.com');
+	await page.goto('/');
+	await getButton(page, 'Sign in').waitFor();
+	await captureScreen(page, 'sign-in');
+	await page.getByLabel('Email', { exact: true }).fill(account.email);
+	await getButton(page, 'Email me a link').click();
+	await captureScreen(page, 'sign-in-code');
+	const { verificationCode } = await server.mailbox.waitForMail(account.email);
+	await page.getByLabel('Code', { exact: true }).fill(verificationCode);
+	await getButton(page, 'Sign in').click();
+	await captureScreen(page, 'encryption-offer');
+	await getButton(page, 'Turn on encryption').click();
+	await captureScreen(page, 'encryption-code');
+	const recoveryCode = await page.getByTestId('recovery-code').innerText();
+	await getButton(page, 'Continue').click();
+	await submitRecoveryCode(page, recoveryCode);
+	await getButton(page, 'New entry').waitFor();
+
+	const secondPage = await openDevice();
+	await secondPage.goto('/');
+	await submitCredentials(secondPage, account);
+	await submitRecoveryCode(secondPage, 'ABCD');
+	await captureScreen(secondPage, 'encryption-unlock');
+	await submitRecoveryCode(secondPage, recoveryCode);
+
+	await createConflict([
+		[page, 'We walked to the harbour before breakfast, and the boats were already out.'],
+		[
+			secondPage,
+			'We walked to the lighthouse before breakfast, and the boats were already out. Coffee on the wall.',
+		],
+	]);
+	await page.getByTestId('conflict-banner').waitFor();
+	await captureScreen(page, 'conflict-banner');
+	await getButton(page, 'Compare versions').click();
+	await captureScreen(page, 'conflict-versions');
+
+	await page.goto('/settings/encryption');
+	await page.getByText('Encryption is on').waitFor();
+	await captureScreen(page, 'encryption-on');
+	await page.goto('/');
+	await page.route('**/sync*', (route) => route.abort());
+	await writeEntry(page, 'Written on the ferry, with no signal.');
+	await captureScreen(page, 'timeline-sync-glyphs');
+	await getButton(page, 'Changed on two devices').click();
+	await captureScreen(page, 'account');
+	await getButton(page, 'Sign out').click();
+	await captureScreen(page, 'sign-out');
+});
