@@ -1,6 +1,6 @@
+import { fromBase64, toBase64, toBase64url } from '@exodus/bytes/base64.js';
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { base64, base64urlnopad } from '@scure/base';
 
 import { hasErrorCode } from '@/errors/request-error';
 import { UserError } from '@/errors/user-error';
@@ -53,7 +53,7 @@ async function wrapKey(
 ): Promise<KeyProposal> {
 	const secret = context.aesGcm.generateBytes(RECOVERY_SECRET_BYTE_COUNT);
 	const cipher = await deriveWrappingCipher(context, material.keyId, secret);
-	const sealedKey = base64.encode(await cipher.encryptBytes(material.keyBytes, material.keyId));
+	const sealedKey = toBase64(await cipher.encryptBytes(material.keyBytes, material.keyId));
 	return {
 		...material,
 		wrappedKey: formatWrappedKey({ revision, sealedKey }),
@@ -86,7 +86,7 @@ function assertCodeMatches({ recoveryCode }: KeyProposal, typedCode: string): vo
 }
 
 export function proposeNewKey(context: KeyContext): Promise<KeyProposal> {
-	const keyId = base64urlnopad.encode(context.aesGcm.generateBytes(KEY_ID_BYTE_COUNT));
+	const keyId = toBase64url(context.aesGcm.generateBytes(KEY_ID_BYTE_COUNT));
 	return wrapKey(context, { keyId, keyBytes: context.aesGcm.generateBytes(KEY_BYTE_COUNT) }, 1);
 }
 
@@ -121,10 +121,7 @@ export async function unlockEncryption(
 	const cipher = await deriveWrappingCipher(context, serverKey.keyId, secret);
 	let keyBytes;
 	try {
-		keyBytes = await cipher.decryptBytes(
-			new Uint8Array(base64.decode(sealedKey)),
-			serverKey.keyId,
-		);
+		keyBytes = await cipher.decryptBytes(fromBase64(sealedKey), serverKey.keyId);
 	} catch {
 		throw new UserError(
 			'That isn’t this journal’s recovery code. If you replaced it, use the new one.',

@@ -1,5 +1,5 @@
+import { fromBase32crockford, toBase32crockford } from '@exodus/bytes/base32.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { base32crockford } from '@scure/base';
 import { chunk } from 'es-toolkit/array';
 
 import { UserError } from '@/errors/user-error';
@@ -11,7 +11,7 @@ const GROUP_LENGTH = 4;
 const TYPO_MESSAGE = 'There’s a typo in that code. Check it and try again.';
 
 function encodeSecret(secret: Uint8Array): string {
-	return base32crockford.encode(
+	return toBase32crockford(
 		Uint8Array.of(...secret, ...sha256(secret).subarray(0, CHECKSUM_BYTE_COUNT)),
 	);
 }
@@ -30,8 +30,8 @@ export function parseRecoveryCode(text: string): Uint8Array {
 			`A recovery code has ${CODE_LENGTH} letters and digits. This has ${code.length}.`,
 		);
 	if (/[^0-9a-tv-z]/i.test(code)) throw new UserError(TYPO_MESSAGE);
-	const bytes = base32crockford.decode(code);
+	const bytes = fromBase32crockford(code);
 	const secret = bytes.subarray(0, RECOVERY_SECRET_BYTE_COUNT);
-	if (encodeSecret(secret) !== base32crockford.encode(bytes)) throw new UserError(TYPO_MESSAGE);
+	if (encodeSecret(secret) !== toBase32crockford(bytes)) throw new UserError(TYPO_MESSAGE);
 	return secret;
 }

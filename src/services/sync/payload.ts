@@ -1,4 +1,5 @@
-import { base64 } from '@scure/base';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 
 import type { RecordState } from '@/types/record';
 import type { RecordRow, RecordWrite } from '@common/api/sync';
@@ -17,16 +18,13 @@ export interface PendingRecord {
 	readonly json: string;
 }
 
-const encoder = new TextEncoder();
-const decoder = new TextDecoder();
-
 async function encodePayload(
 	cipher: AccountCipher | null,
 	id: string,
 	json: string,
 ): Promise<string> {
 	return cipher
-		? base64.encode(await cipher.encryptBytes(encoder.encode(json), `record/${id}`))
+		? toBase64(await cipher.encryptBytes(utf8fromStringLoose(json), `record/${id}`))
 		: json;
 }
 
@@ -67,7 +65,7 @@ export async function decodeRow(
 	try {
 		const json =
 			cipher && keyId !== null
-				? decoder.decode(await cipher.decryptBytes(base64.decode(payload), `record/${id}`))
+				? utf8toString(await cipher.decryptBytes(fromBase64(payload), `record/${id}`))
 				: payload;
 		const state = recordStateSchema.parse(JSON.parse(json));
 		return isDraft(state) ? 'damaged' : state;
