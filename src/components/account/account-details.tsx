@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { useAccountQuery, useReauthentication } from '@/hooks/use-account';
 import { useAccountStore } from '@/stores/account-store';
-import { formatNumber } from '@/utils/format-number';
+import { formatBytes } from '@/utils/format-bytes';
 
 import { Button } from '../ui/button';
 import { ListRow } from '../ui/list-row';
@@ -13,11 +13,6 @@ import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
 import { ErrorMessage } from './error-message';
 import { PasswordForm } from './password-form';
-
-function formatStorage(byteCount: number): string {
-	const [unit, unitBytes] = byteCount >= 1e9 ? ['GB', 1e9] : ['MB', 1e6];
-	return `${formatNumber(Math.ceil((10 * byteCount) / unitBytes) / 10)} ${unit}`;
-}
 
 /** Storage and password. While the server is unreachable, the device list says so. */
 export function AccountDetails() {
@@ -35,7 +30,7 @@ export function AccountDetails() {
 				<ListRow
 					icon={HardDrive}
 					title={serverUrl?.replace(/^https?:\/\//, '') ?? ''}
-					description={`${formatStorage(usedBytes)} of ${formatStorage(quotaBytes)} used`}
+					description={`${formatBytes(usedBytes)} of ${formatBytes(quotaBytes)} used`}
 				/>
 				<ListRow
 					icon={RectangleEllipsis}
