@@ -9,6 +9,7 @@ import { startPhotoTasks } from './photos';
 import { startPreferenceLoading } from './preference-loading';
 import { startQueryInvalidation } from './query-invalidation';
 import { startReminderScheduling } from './reminder-scheduling';
+import { startSyncTask } from './sync-task';
 import type { RuntimeTask } from './types';
 
 /** Started in this order. */
@@ -18,6 +19,7 @@ export const RUNTIME_TASKS: readonly RuntimeTask[] = [
 	startLocking,
 	startReminderScheduling,
 	startAccountLoading,
+	startSyncTask,
 	({ journal }) => startIdleIndexing(journal),
 	startAppUpdates,
 	startContextCompletion,

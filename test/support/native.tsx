@@ -8,6 +8,8 @@ import { requireContext } from 'expo-router/internal/testing';
 import { AdaptersContext } from '@/hooks/use-runtime';
 import { deviceAdapters } from '@/platform/adapters';
 import type { Adapters } from '@/platform/adapters/types';
+import { HAS_LAUNCHED } from '@/services/account/account-values';
+import { setDeviceValue } from '@/services/device-values';
 import type { Journal } from '@/services/journal';
 
 import { openTestJournal } from './journal';
@@ -28,6 +30,7 @@ export async function renderNativeApp({
 }: NativeAppOptions = {}): Promise<Journal> {
 	const connection = openNodeConnection();
 	const journal = await openTestJournal({ connection });
+	await setDeviceValue(journal, HAS_LAUNCHED, true);
 	await populate?.(journal);
 	const testAdapters: Adapters = {
 		...deviceAdapters,

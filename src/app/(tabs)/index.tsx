@@ -1,1 +1,1 @@
-export { TimelinePage as default } from '@/components/timeline/timeline-page';
+export { HomePage as default } from '@/components/sign-in/home-page';

@@ -13,6 +13,7 @@ import { formatWeather } from '@common/context-format';
 import { useHasDetailPane } from '../layout/panes';
 import { describePhotos, RowThumbnail } from '../photo/row-thumbnail';
 import { SelectionMark } from '../selection/selection-mark';
+import { EntrySyncGlyph } from '../sync/sync-glyph';
 import { CARD_CLASS_NAME } from '../ui/card';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -76,6 +77,7 @@ function EntryDetails({ entry }: Pick<EntryRowProps, 'entry'>) {
 			<Text variant="caption" numberOfLines={1} className="flex-1">
 				{details.filter(Boolean).join(' · ')}
 			</Text>
+			<EntrySyncGlyph entry={entry} />
 			{entry.starred && (
 				<View role="img" aria-label="Starred">
 					<Icon icon={Star} size={14} tone="star" isFilled />

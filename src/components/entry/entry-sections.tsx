@@ -4,6 +4,7 @@ import type { Entry } from '@/types/entry';
 
 import { EntryContextCard } from '../context/entry-context-card';
 import { EntryGallery } from '../photo/entry-photos';
+import { ConflictBanner } from '../conflict/conflict-banner';
 import { EntryBody } from './entry-body';
 import { EntryTags } from './entry-tags';
 import { TrashNotice } from './trash-notice';
@@ -13,6 +14,7 @@ export function EntrySections({ entry }: { readonly entry: Entry }) {
 	return (
 		<>
 			<TrashNotice entry={entry} />
+			<ConflictBanner entry={entry} />
 			<View testID="entry-body" className={entry.text ? 'px-1' : 'hidden'}>
 				<EntryBody entry={entry} />
 			</View>

@@ -5,6 +5,7 @@ import { CrashBoundary } from '../crash/crash-boundary';
 import { LockBoundary } from '../lock/lock-boundary';
 import { ReminderTapHandler } from '../reminders/reminder-tap-handler';
 import { ExportHost } from '../export/export-host';
+import { SignInRedirect } from '../sign-in/sign-in-redirect';
 import { ConfirmationHost } from '../ui/confirmation-host';
 import { usePalette } from '../ui/palette';
 import { ToastHost } from '../ui/toast-host';
@@ -21,6 +22,7 @@ function JournalContent(props: NavigatorLayoutProps) {
 			<StackLayout {...props} />
 			{use(ShellOverlayContext)}
 			<ExportHost />
+			<SignInRedirect />
 			<ConfirmationHost />
 			<ToastHost />
 			<ReminderTapHandler />

@@ -7,6 +7,7 @@ import { ENTRY_FONTS } from '@/platform/fonts';
 import { usePreferenceStore } from '@/stores/preference-store';
 
 import { DataSection } from '../export/data-section';
+import { AccountSettings } from '../account/account-settings';
 import { Page } from '../layout/page';
 import { PrivacySettings } from '../lock/privacy-settings';
 import { PhotoSettingsRow } from '../photo/photo-settings-row';
@@ -20,6 +21,7 @@ export function SettingsPage() {
 	const { fontFamily, fontSize } = usePreferenceStore();
 	return (
 		<Page title="Settings">
+			<AccountSettings />
 			<RowGroup label="Writing">
 				<ListRow
 					icon={Type}

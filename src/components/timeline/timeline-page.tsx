@@ -12,6 +12,8 @@ import { Page } from '../layout/page';
 import { QuickPhotoButton } from '../photo/quick-photo-button';
 import { UploadFailureNotice } from '../photo/upload-failure';
 import { PromptCard } from '../prompts/prompt-card';
+import { SyncBanner } from '../sync/sync-banner';
+import { JournalSyncGlyph } from '../sync/sync-glyph';
 import { IconButton } from '../ui/icon-button';
 import { StatusView } from '../ui/status-view';
 import { UpdateNotice } from './update-notice';
@@ -26,6 +28,7 @@ export function TimelinePage() {
 			layout="list"
 			actions={
 				<>
+					<JournalSyncGlyph />
 					<IconButton
 						icon={Settings}
 						label="Settings"
@@ -46,6 +49,7 @@ export function TimelinePage() {
 			}
 		>
 			<UploadFailureNotice className="mx-4 mb-2" />
+			<SyncBanner className="px-4 pb-2" />
 			<EntryList
 				query={query}
 				header={

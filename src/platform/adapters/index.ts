@@ -4,6 +4,7 @@ import { appVisibility } from '../app-visibility';
 import { biometrics } from '../biometrics';
 import { startCrashReporter } from '../crash-reporter';
 import { appUpdater } from '../app-updater';
+import { aesGcm } from '../aes-gcm';
 import { draftStore } from '../draft-store';
 import { imageCodec } from '../image-codec';
 import { lifecycle } from '../lifecycle';
@@ -23,6 +24,7 @@ export const deviceAdapters: Adapters = {
 	biometrics,
 	crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
 	appUpdater,
+	aesGcm,
 	draftStore,
 	generateId: randomUUID,
 	imageCodec,

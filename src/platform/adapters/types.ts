@@ -2,6 +2,7 @@ import type { AppVisibility } from '../app-visibility/types';
 import type { Biometrics } from '../biometrics/types';
 import type { CrashReporter } from '../crash-reporter/types';
 import type { AppUpdater } from '../app-updater/types';
+import type { AesGcm } from '../aes-gcm/types';
 import type { DraftStore } from '../draft-store/types';
 import type { ImageCodec } from '../image-codec/types';
 import type { Lifecycle } from '../lifecycle/types';
@@ -22,6 +23,7 @@ export interface Adapters {
 	readonly biometrics: Biometrics | null;
 	readonly crashReporter: CrashReporter | null;
 	readonly appUpdater: AppUpdater | null;
+	readonly aesGcm: AesGcm;
 	readonly draftStore: DraftStore | null;
 	/** Returns a random UUID. */
 	readonly generateId: () => string;
