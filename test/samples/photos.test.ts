@@ -44,6 +44,7 @@ it.each(samples)('reads %s as exiftool does', { timeout: 60_000 }, async (name, 
 	expect(outgoing).toMatchObject(fitImageSize(expected, { width: 600, height: 600 }));
 	expect([outgoing.exif, outgoing.xmp, outgoing.iptc]).toEqual([undefined, undefined, undefined]);
 
-	const firstPart = bytes.slice(0, Math.floor(bytes.length * 0.3));
+	// Four fifths of the Olympus file follow its end marker.
+	const firstPart = bytes.slice(0, Math.floor(bytes.length * 0.15));
 	await expect(storePhoto(library, firstPart)).rejects.toMatchObject({ reason: 'truncated' });
 });
