@@ -5,17 +5,13 @@ import pg from 'pg';
 import pretty from 'pino-pretty';
 
 import { readConfig } from '../server/config';
-import type { ServerContext } from '../server/context';
 import { CONNECTION_OPTIONS } from '../server/db/pool';
 import { createLogger, getErrorCode } from '../server/logger';
-import { storePassword } from '../server/services/account/passwords';
-import { findUser, getOrCreateUser } from '../server/services/account/users';
 import { createSmtpMailer } from '../server/services/mailer';
 import type { Mailer } from '../server/services/mailer';
 import { startServer } from '../server/start-server';
 import type { RunningServer } from '../server/start-server';
-
-export const TEST_LOGIN = { email: 'writer@example.com', password: 'yestern-dev' };
+import { seedTestAccount } from './test-account';
 
 export const DATABASE_URL =
 	process.env.DATABASE_URL || 'postgres://postgres:postgres@127.0.0.1:5432/yestern_dev';
@@ -61,12 +57,6 @@ function redirectLinks(mailer: Mailer, { apiUrl, appUrl }: DevServerUrls): Maile
 				html: message.html.replaceAll(apiUrl, appUrl),
 			}),
 	};
-}
-
-async function seedTestAccount(context: ServerContext): Promise<void> {
-	if (await findUser(context.pool, TEST_LOGIN.email)) return;
-	const user = await getOrCreateUser(context.pool, TEST_LOGIN.email, context.getTime());
-	await storePassword(context.pool, user.id, TEST_LOGIN.password);
 }
 
 export async function startDevServer(urls: DevServerUrls): Promise<RunningServer> {

@@ -4,7 +4,8 @@ import { once } from 'node:events';
 import getPort from 'get-port';
 
 import { getErrorCode } from '../server/logger';
-import { createMissingDatabase, DATABASE_URL, startDevServer, TEST_LOGIN } from './server';
+import { createMissingDatabase, DATABASE_URL, startDevServer } from './server';
+import { TEST_LOGIN } from './test-account';
 
 const LOOPBACK = '127.0.0.1';
 /** Set DEV_API_HOST to this computer's network address to reach the API from a phone. */

@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
 const WEB_DIRECTORY = path.join(__dirname, '../dist/web');
-const COMPRESSIBLE_FILE_PATTERN = /\.(bin|css|html|m?js|json|svg|tsv|ttf|txt|wasm|webmanifest)$/;
+const COMPRESSIBLE_FILE_PATTERN = /\.(bin|css|html|m?js|json|svg|ttf|txt|wasm|webmanifest)$/;
 /** The two higher levels are much slower for a small gain. */
 const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
