@@ -66,6 +66,12 @@ export function formatWeather(
 	return text && weatherSource === 'climate' ? `${text} (typical)` : text;
 }
 
+/** For one line of a list: a climate average gives only its temperature. */
+export function formatBriefWeather(weather: WeatherValues, locale: ContextLocale): string {
+	const isTypical = weather.weatherSource === 'climate';
+	return formatWeather(isTypical ? { ...weather, weatherCode: null } : weather, locale);
+}
+
 export function formatSteps(
 	steps: number | null,
 	{ languageTag }: Pick<ContextLocale, 'languageTag'>,

@@ -11,7 +11,10 @@ import { getTypicalWeather } from '../services/weather/typical-weather';
 
 const getClimateTable = once(loadClimateTable);
 
-export function registerWeatherRoutes(app: FastifyInstance, context: ServerContext): void {
+export function registerWeatherRoutes(
+	app: FastifyInstance,
+	context: Pick<ServerContext, 'getTime'>,
+): void {
 	app.get('/weather', async (request, reply) => {
 		const { lat, lng, localTime } = parseRequest(weatherQuerySchema, request.query);
 		const wallTime = new Date(

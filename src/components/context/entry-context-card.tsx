@@ -19,7 +19,10 @@ export function EntryContextCard({ entry }: { readonly entry: Entry }) {
 	return (
 		<Card testID="entry-context" className="p-2">
 			{isMapAvailable && lat !== null && lng !== null && (
-				<View testID="entry-map" className="min-h-40 overflow-hidden rounded-2xl">
+				<View
+					testID="entry-map"
+					className="min-h-40 overflow-hidden rounded-2xl border border-border"
+				>
 					<EntryMap key={`${lat} ${lng}`} lat={lat} lng={lng} />
 				</View>
 			)}

@@ -12,6 +12,7 @@ const MAX_TOWN_DISTANCE_KM = 80;
 const CANDIDATE_COUNT = 40;
 const POPULATION_LOG_SCALE = 14;
 const MIN_POPULATION = 500;
+const MIN_CITY_POPULATION = 100_000;
 
 export interface Gazetteer {
 	/** The town that `coordinates` belong to; null if none is within 80 km. */
@@ -38,7 +39,10 @@ export function parseGazetteer(buffer: ArrayBuffer): Gazetteer {
 	const { ids, coords, numItems: townCount } = spatialIndex;
 	const labelOffsets = new Uint32Array(townCount + 1);
 	const coordinateOffsets = new Uint32Array(townCount);
+	const cityIndexes: number[] = [];
+	const cityThreshold = encodePopulation(MIN_CITY_POPULATION);
 	for (let index = 0; index < townCount; index++) {
+		if ((populations[index] ?? 0) >= cityThreshold) cityIndexes.push(index);
 		labelOffsets[index + 1] = (labelOffsets[index] ?? 0) + (labelLengths[index] ?? 0);
 		coordinateOffsets[ids[index] ?? 0] = 2 * index;
 	}
@@ -60,7 +64,7 @@ export function parseGazetteer(buffer: ArrayBuffer): Gazetteer {
 		};
 	}
 
-	/** A bucket sort, since a view of the whole world holds every town. */
+	/** A bucket sort, since `indexes` can hold tens of thousands of towns. */
 	function readLargestTowns(indexes: readonly number[], limit: number): Town[] {
 		const buckets = Array.from({ length: 256 }, (): number[] => []);
 		for (const index of indexes) {
@@ -98,8 +102,15 @@ export function parseGazetteer(buffer: ArrayBuffer): Gazetteer {
 			const index = minBy(candidates, getRelativeDistance);
 			return index === undefined ? null : readTown(index);
 		},
-		listTownsInBounds: ({ west, south, east, north }, limit) =>
-			readLargestTowns(spatialIndex.range(west, south, east, north), limit),
+		listTownsInBounds({ west, south, east, north }, limit) {
+			const cities = cityIndexes.filter((index) => {
+				const { lat, lng } = readCoordinates(index);
+				return lat >= south && lat <= north && lng >= west && lng <= east;
+			});
+			const indexes =
+				cities.length >= limit ? cities : spatialIndex.range(west, south, east, north);
+			return readLargestTowns(indexes, limit);
+		},
 		searchTowns(prefix, limit) {
 			const foldedPrefix = foldText(prefix.trim());
 			const exactEnd = findLowerBound(`${foldedPrefix}\0`);

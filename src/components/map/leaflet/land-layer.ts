@@ -1,6 +1,7 @@
 import { type Coords, type DoneCallback, GridLayer } from 'leaflet';
 
 import type { Ring } from './atlas';
+import { toLeafletBounds } from './viewport';
 
 const TILE_SIZE = 256;
 /** Outlines are clipped this far outside a tile, so that the clipped edges are not drawn on it. */
@@ -80,6 +81,7 @@ export class LandLayer extends GridLayer {
 	) {
 		super({
 			noWrap: true,
+			bounds: toLeafletBounds({ south: -90, west: -180, north: 90, east: 180 }),
 			updateWhenIdle: false,
 			updateWhenZooming: false,
 			updateInterval: 50,

@@ -12,16 +12,18 @@ import type { PinMapProps } from '../map-props';
 import { BaseMap } from './base-map';
 import { createMarkerSet } from './marker-set';
 import { clusterPins, createPinMarker } from './pin-markers';
+import { PINS_CHANGED_EVENT } from './town-labels';
 import { getViewport, toLeafletBounds } from './viewport';
 
 /** The atlas has no streets, so a closer view would show nothing. */
 const MAX_ZOOM = 12;
 const MAX_INITIAL_ZOOM = 8;
-const FIT_PADDING = point(28, 56);
+const FIT_PADDING = point(22, 56);
+const ZOOM_PADDING = point(56, 80);
 /** The height, as a fraction of the map's, below which the card may cover a marker. */
 const UNCOVERED_FRACTION = 0.3;
 const OPTIONS: MapOptions = {
-	minZoom: 0,
+	minZoom: 1,
 	maxZoom: MAX_ZOOM,
 	maxBounds: toLeafletBounds({ south: -90, west: -210, north: 90, east: 210 }),
 };
@@ -41,6 +43,11 @@ export function PinMap({ initialBounds, pins, onViewportChange, onSelect }: PinM
 			padding: FIT_PADDING,
 			maxZoom: MAX_INITIAL_ZOOM,
 		});
+		// If the entries span more than the screen, its centre may hold none of them.
+		createdMap.panInside([createdMap.getCenter().lat, initialBounds.west], {
+			padding: FIT_PADDING,
+			animate: false,
+		});
 		setMap(createdMap);
 	};
 	const openMarker = useEffectEvent((markerPins: readonly Pin[]) => {
@@ -48,8 +55,7 @@ export function PinMap({ initialBounds, pins, onViewportChange, onSelect }: PinM
 		if (!map || !firstPin) return;
 		const bounds = map.getZoom() < MAX_ZOOM && getZoomBounds(markerPins);
 		onSelect(bounds ? null : { pins: markerPins });
-		if (bounds)
-			map.fitBounds(toLeafletBounds(bounds), { padding: FIT_PADDING.multiplyBy(1.5) });
+		if (bounds) map.fitBounds(toLeafletBounds(bounds), { padding: ZOOM_PADDING });
 		else
 			map.panInside(firstPin, {
 				paddingBottomRight: [0, map.getSize().y * (1 - UNCOVERED_FRACTION)],
@@ -58,7 +64,7 @@ export function PinMap({ initialBounds, pins, onViewportChange, onSelect }: PinM
 	useEffect(() => {
 		if (!map || !setMarkers) return;
 		const clusters = clusterPins(pins, Math.round(map.getZoom()));
-		setMarkers(
+		void setMarkers(
 			new Map(
 				clusters.map((cluster) => [
 					JSON.stringify(cluster.pins),
@@ -68,7 +74,7 @@ export function PinMap({ initialBounds, pins, onViewportChange, onSelect }: PinM
 						),
 				]),
 			),
-		);
+		).then(() => map.fire(PINS_CHANGED_EVENT));
 	}, [map, setMarkers, pins]);
 
 	return (
