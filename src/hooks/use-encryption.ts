@@ -11,10 +11,12 @@ import { useRuntime } from './use-runtime';
 /** Runs a function of `key-setup.ts` for the signed-in account, then updates the account store. */
 export function useKeyOperation<Result, Input = void>(
 	operation: (context: KeyContext, api: ApiClient, input: Input) => Promise<Result>,
+	onSuccess?: () => void,
 ) {
 	const runtime = useRuntime();
 	return useMutation({
 		gcTime: 0,
+		onSuccess,
 		async mutationFn(input: Input) {
 			const { account } = useAccountStore.getState();
 			if (!account) throw new RequestError('unauthorized');

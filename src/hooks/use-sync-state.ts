@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/errors/request-error';
+import { REFUSED_PHOTO } from '@/services/encryption/photo-verification';
 import { countPendingEntries, isRecordPending, listConflicts } from '@/services/sync/sync-counts';
 import { SYNC_CHECKPOINT } from '@/services/sync/sync-values';
 import { SYNC_STATE_QUERY_KEY, useSyncStore } from '@/stores/sync-store';
@@ -54,12 +55,14 @@ export function usePendingEntryCount(): number | undefined {
 export function useJournalSyncState(): VisibleSyncState {
 	const conflicts = useConflicts();
 	const [checkpoint] = useDeviceValue(SYNC_CHECKPOINT);
+	const [refusedPhoto] = useDeviceValue(REFUSED_PHOTO);
 	const hasPendingRecords = useSyncStore(({ pendingCount }) => pendingCount > 0);
 	// Being offline is not a failure.
 	const hasFailed = useSyncStore(
 		({ error }) => error !== null && !hasErrorCode(error, 'unreachable'),
 	);
-	if (hasFailed || Object.keys(checkpoint?.unreadableRows ?? {}).length > 0) return 'failed';
+	if (hasFailed || refusedPhoto || Object.keys(checkpoint?.unreadableRows ?? {}).length > 0)
+		return 'failed';
 	if (conflicts.length > 0) return 'conflict';
 	return hasPendingRecords ? 'pending' : null;
 }

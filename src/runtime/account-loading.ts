@@ -11,6 +11,7 @@ import { ENCRYPTION_STATE } from '@/services/encryption/encryption-state';
 import { KEY_SECRET_NAME, type KeyContext, loadEncryption } from '@/services/encryption/stored-key';
 import { subscribeToEvent } from '@/services/journal';
 import { type AccountState, useAccountStore } from '@/stores/account-store';
+import { clearKeyProposals } from '@/stores/key-proposal-store';
 import { showErrorToast } from '@/stores/toast';
 
 import type { Runtime, StopTask } from './types';
@@ -24,6 +25,7 @@ export function getKeyContext({ journal, adapters }: Runtime, userId: string): K
 }
 
 export async function deleteAccountSecrets({ adapters }: Runtime): Promise<void> {
+	clearKeyProposals();
 	const names = [TOKEN_SECRET_NAME, KEY_SECRET_NAME, LINK_REQUEST_SECRET_NAME];
 	await Promise.all(names.map((name) => adapters.secretStore.deleteSecret(name)));
 }

@@ -10,6 +10,7 @@ import {
 	replaceRecoveryCode,
 } from '@/services/encryption/key-setup';
 import { isSignedIn, useAccountStore } from '@/stores/account-store';
+import { clearKeyProposals, useKeyProposalStore } from '@/stores/key-proposal-store';
 import { showErrorToast, showToast } from '@/stores/toast';
 
 import { Page } from '../layout/page';
@@ -20,32 +21,32 @@ import { RowGroup } from '../ui/row-group';
 import { StatusView } from '../ui/status-view';
 import { EncryptionSetup } from './encryption-setup';
 import { NewCodeSteps } from './new-code-steps';
+import { PhotoEncryptionProgress } from './photo-encryption-progress';
 
 function EncryptionOverview() {
-	const proposal = useKeyOperation(proposeNewCode);
-	const replacement = useKeyOperation((context, api, input: [KeyProposal, string]) =>
-		replaceRecoveryCode(context, api, ...input),
+	const { newCode } = useKeyProposalStore();
+	const replacement = useKeyOperation(
+		(context, api, input: [KeyProposal, string]) => replaceRecoveryCode(context, api, ...input),
+		() => {
+			clearKeyProposals();
+			showToast('Code replaced. The old one no longer works.');
+		},
 	);
-	const closeSteps = () => {
-		proposal.reset();
-		replacement.reset();
-	};
-	const onSuccess = () => {
-		closeSteps();
-		showToast('Code replaced. The old one no longer works.');
-	};
+	const proposal = useKeyOperation(
+		async (context, api) =>
+			useKeyProposalStore.setState({ newCode: await proposeNewCode(context, api) }),
+		replacement.reset,
+	);
 
-	if (proposal.data) {
+	if (newCode) {
 		return (
 			<NewCodeSteps
 				Frame={Page}
-				recoveryCode={proposal.data.recoveryCode}
+				recoveryCode={newCode.recoveryCode}
 				isBusy={replacement.isPending}
 				error={replacement.error}
-				onSubmit={(typedCode) =>
-					replacement.mutate([proposal.data, typedCode], { onSuccess })
-				}
-				onCancel={closeSteps}
+				onSubmit={(typedCode) => replacement.mutate([newCode, typedCode])}
+				onCancel={clearKeyProposals}
 			/>
 		);
 	}
@@ -65,6 +66,7 @@ function EncryptionOverview() {
 					onPress={() => proposal.mutate(undefined, { onError: showErrorToast })}
 				/>
 			</RowGroup>
+			<PhotoEncryptionProgress />
 			<SyncStatusGroup />
 		</Page>
 	);

@@ -14,6 +14,7 @@ import {
 	unlockEncryption,
 } from '@/services/encryption/key-setup';
 import { useAccountStore } from '@/stores/account-store';
+import { clearKeyProposals, useKeyProposalStore } from '@/stores/key-proposal-store';
 
 import { ErrorMessage } from '../account/error-message';
 import type { StepPageProps } from '../sign-in/step-page';
@@ -31,11 +32,15 @@ interface EncryptionSetupProps {
 /** Every step from "no key on this device" to `encryptionStatus` `on`. */
 export function EncryptionSetup({ Frame, onDismiss }: EncryptionSetupProps) {
 	const isLocked = useAccountStore(({ encryptionStatus }) => encryptionStatus === 'locked');
-	const proposal = useKeyOperation(proposeNewKey);
-	const activation = useKeyOperation((context, api, input: [KeyProposal, string]) =>
-		turnOnEncryption(context, api, ...input),
+	const { newKey } = useKeyProposalStore();
+	const proposal = useKeyOperation(async (context) =>
+		useKeyProposalStore.setState({ newKey: await proposeNewKey(context) }),
 	);
-	const unlocking = useKeyOperation(unlockEncryption);
+	const activation = useKeyOperation(
+		(context, api, input: [KeyProposal, string]) => turnOnEncryption(context, api, ...input),
+		clearKeyProposals,
+	);
+	const unlocking = useKeyOperation(unlockEncryption, clearKeyProposals);
 	const refusal = useKeyOperation(({ journal }) =>
 		updateEncryptionState(journal, { isOfferOpen: false }),
 	);
@@ -45,15 +50,15 @@ export function EncryptionSetup({ Frame, onDismiss }: EncryptionSetupProps) {
 		proposal.mutate();
 	};
 
-	if (proposal.data && !hasLostRace) {
+	if (newKey && !hasLostRace) {
 		return (
 			<NewCodeSteps
 				Frame={Frame}
-				recoveryCode={proposal.data.recoveryCode}
+				recoveryCode={newKey.recoveryCode}
 				isBusy={activation.isPending}
 				error={activation.error}
-				onSubmit={(typedCode) => activation.mutate([proposal.data, typedCode])}
-				onCancel={proposal.reset}
+				onSubmit={(typedCode) => activation.mutate([newKey, typedCode])}
+				onCancel={clearKeyProposals}
 			/>
 		);
 	}

@@ -1,5 +1,11 @@
 import Copy from 'lucide-react-native/icons/copy';
+import Download from 'lucide-react-native/icons/download';
+import Printer from 'lucide-react-native/icons/printer';
 import { Platform, View } from 'react-native';
+
+import { useOpenJournal } from '@/hooks/use-runtime';
+import { printRecoveryCode, saveRecoveryCode } from '@/runtime/recovery-code-outputs';
+import { showErrorToast } from '@/stores/toast';
 
 import { copyText } from '../entry/copy-text';
 import { Button } from '../ui/button';
@@ -9,6 +15,7 @@ import { Text } from '../ui/text';
 const CODE_STYLE = { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace' };
 
 export function RecoveryCodeCard({ recoveryCode }: { readonly recoveryCode: string }) {
+	const journal = useOpenJournal();
 	return (
 		<Card className="gap-5 py-6">
 			<Text
@@ -27,6 +34,20 @@ export function RecoveryCodeCard({ recoveryCode }: { readonly recoveryCode: stri
 					icon={Copy}
 					label="Copy"
 					onPress={() => copyText(recoveryCode)}
+				/>
+				<Button
+					isCompact
+					variant="secondary"
+					icon={Download}
+					label="Save"
+					onPress={() => saveRecoveryCode(journal, recoveryCode).catch(showErrorToast)}
+				/>
+				<Button
+					isCompact
+					variant="secondary"
+					icon={Printer}
+					label="Print"
+					onPress={() => printRecoveryCode(journal, recoveryCode).catch(showErrorToast)}
 				/>
 			</View>
 		</Card>

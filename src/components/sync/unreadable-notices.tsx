@@ -3,6 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { useDeviceValue } from '@/hooks/use-device-value';
 import { useOpenJournal } from '@/hooks/use-runtime';
+import { setDeviceValue } from '@/services/device-values';
+import { REFUSED_PHOTO } from '@/services/encryption/photo-verification';
 import type { Journal } from '@/services/journal';
 import { SYNC_CHECKPOINT } from '@/services/sync/sync-values';
 import {
@@ -42,33 +44,48 @@ const NOTICES = [
 	},
 ] as const;
 
-/** Reports the server's rows that sync has set aside. */
+const DISMISS_PHOTO_ACTION = {
+	actionLabel: 'Dismiss',
+	runAction: (journal: Journal) => setDeviceValue(journal, REFUSED_PHOTO, null),
+};
+
+/** Reports the server's rows and photos that sync has set aside. */
 export function UnreadableNotices() {
 	const journal = useOpenJournal();
 	const [checkpoint] = useDeviceValue(SYNC_CHECKPOINT);
+	const [refusedPhoto] = useDeviceValue(REFUSED_PHOTO);
 	const rowCounts = countBy(
 		Object.values(checkpoint?.unreadableRows ?? {}),
 		({ reason }) => reason,
 	);
+	const notices = [
+		...NOTICES.filter(({ reason }) => rowCounts[reason] > 0).map((notice) => ({
+			...notice,
+			subject: formatCount(rowCounts[notice.reason], 'entry', 'entries'),
+		})),
+		...NOTICES.filter(({ reason }) => reason === refusedPhoto?.reason).map((notice) => ({
+			...notice,
+			...(notice.reason === 'damaged' && DISMISS_PHOTO_ACTION),
+			subject: 'A photo',
+		})),
+	];
 	const applyChoice = (runAction: (journal: Journal) => Promise<void>) =>
 		runAction(journal).then(() => useSyncStore.getState().syncNow?.(), showErrorToast);
 
-	return NOTICES.filter(({ reason }) => rowCounts[reason] > 0).map(
-		({ reason, title, message, actionLabel, runAction }) => (
-			<Notice
-				key={reason}
-				isError
-				icon={TriangleAlert}
-				title={`${formatCount(rowCounts[reason], 'entry', 'entries')} ${title}`}
-				message={message}
-			>
-				<Button
-					isCompact
-					variant="secondary"
-					label={actionLabel}
-					onPress={() => void applyChoice(runAction)}
-				/>
-			</Notice>
-		),
-	);
+	return notices.map(({ subject, title, message, actionLabel, runAction }) => (
+		<Notice
+			key={subject + title}
+			isError
+			icon={TriangleAlert}
+			title={`${subject} ${title}`}
+			message={message}
+		>
+			<Button
+				isCompact
+				variant="secondary"
+				label={actionLabel}
+				onPress={() => void applyChoice(runAction)}
+			/>
+		</Notice>
+	));
 }

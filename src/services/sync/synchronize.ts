@@ -2,6 +2,7 @@ import { hasErrorCode, RequestError } from '@/errors/request-error';
 
 import { writeEncryptionState } from '../encryption/encryption-state';
 import { reconcileKey } from '../encryption/key-registration';
+import { writePhotoEncryption } from '../encryption/photo-verification';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
 import { writeSyncReset } from './reset';
@@ -47,8 +48,9 @@ async function exchangeRecords(session: SyncSession): Promise<void> {
 	await drainPendingRecords(session);
 	await journal.database.write(async (transaction) => {
 		const { acceptsPlaintext, cursor } = await loadCheckpoint(session);
-		if (acceptsPlaintext && cursor !== null)
-			await writeEncryptionState(journal, transaction, { acceptsPlaintext: false });
+		if (!acceptsPlaintext || cursor === null) return;
+		await writeEncryptionState(journal, transaction, { acceptsPlaintext: false });
+		await writePhotoEncryption(journal, transaction);
 	});
 }
 
