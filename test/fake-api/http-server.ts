@@ -6,6 +6,7 @@ import { fastify } from 'fastify';
 
 import { MAX_PUSH_BYTES } from '../../common/api/limits';
 import { sendError } from '../../server/http/errors';
+import { registerWeatherRoutes } from '../../server/routes/weather';
 import type { MagicLink } from '../../server/services/account/magic-link-mail';
 import { createFakeSession, findFakeAccount, registerFakeAuthRoutes } from './auth-routes';
 import { FakeApi } from './core';
@@ -19,6 +20,7 @@ export async function startFakeApiServer(api = new FakeApi()) {
 	await app.register(fastifyCors, { methods: '*', exposedHeaders: '*' });
 	await app.register(fastifyMultipart);
 	app.get('/health', async () => ({ status: 'ok' }));
+	registerWeatherRoutes(app, api);
 	registerFakeAuthRoutes(app, api, sentLinks);
 	registerFakeSessionRoutes(app, api);
 	return {

@@ -8,7 +8,7 @@ import { locale } from '@/platform/locale';
 import { useLayoutStore } from '@/stores/layout-store';
 import type { EntryListItem } from '@/types/entry';
 import { formatInstant } from '@/utils/format-date';
-import { formatWeather } from '@common/context-format';
+import { formatBriefWeather } from '@common/context-format';
 
 import { useHasDetailPane } from '../layout/panes';
 import { describePhotos, RowThumbnail } from '../photo/row-thumbnail';
@@ -66,7 +66,7 @@ function EntryDetails({ entry }: Pick<EntryRowProps, 'entry'>) {
 	const details = [
 		formatInstant(entry.createdAt, 'time', entry.timeZone),
 		entry.placeName,
-		formatWeather(entry, locale),
+		formatBriefWeather(entry, locale),
 		entry.tags
 			.slice(0, MAX_VISIBLE_TAGS)
 			.map((tag) => `#${tag}`)
