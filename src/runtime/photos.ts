@@ -2,6 +2,7 @@ import { noop, throttle } from 'es-toolkit/function';
 
 import { PHOTO_STATUS_QUERY_KEY } from '@/hooks/use-photo-status';
 import type { Adapters } from '@/platform/adapters/types';
+import { verifyPhoto } from '@/services/encryption/photo-verification';
 import type { Journal } from '@/services/journal';
 import { removeErasedPhotos } from '@/services/photo/cleanup';
 import { createPhotoLibrary, type PhotoLibrary } from '@/services/photo/photo-library';
@@ -36,7 +37,13 @@ export function openPhotoLibrary(adapters: Adapters, journal: Journal): PhotoLib
 		const account = useAccountStore.getState();
 		if (!canSync(account)) return null;
 		const { signal } = connectionController;
-		return createPhotoRemote({ api: apiClient, cipher: account.cipher, files, signal });
+		return createPhotoRemote({
+			api: apiClient,
+			cipher: account.cipher,
+			files,
+			signal,
+			verifyDownload: (address, integrity) => verifyPhoto(journal, address, integrity),
+		});
 	};
 	return createPhotoLibrary({ journal, files, codec, getRemote });
 }

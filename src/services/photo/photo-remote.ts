@@ -12,6 +12,7 @@ import {
 
 import type { ApiClient } from '../api/api-client';
 import type { AccountCipher } from '../encryption/account-cipher';
+import type { PhotoIntegrity } from '../encryption/photo-verification';
 import type { PhotoRemote } from './photo-library';
 
 const TIMEOUTS_MS: Readonly<Record<PhotoVariant, number>> = {
@@ -25,6 +26,8 @@ export interface PhotoConnection {
 	readonly cipher: AccountCipher | null;
 	readonly files: Pick<PhotoFiles, 'createUploadForm'>;
 	readonly signal?: AbortSignal;
+	/** Sees each download in an encrypted account, and rejects to refuse it. */
+	readonly verifyDownload?: (address: PhotoAddress, integrity: PhotoIntegrity) => Promise<void>;
 }
 
 function toCipherAddress({ photoId, variant }: PhotoAddress): string {
@@ -45,7 +48,7 @@ async function uploadFile(
 }
 
 async function downloadFile(
-	{ api, cipher, signal }: PhotoConnection,
+	{ api, cipher, signal, verifyDownload }: PhotoConnection,
 	address: PhotoAddress,
 ): Promise<ImageBytes | null> {
 	const path = `/photos/${address.photoId}/${address.variant}`;
@@ -53,9 +56,16 @@ async function downloadFile(
 	try {
 		const response = await api.requestBytes({ method: 'GET', path, timeoutMs, signal });
 		const keyId = response.getHeader(PHOTO_KEY_ID_HEADER);
-		if (keyId === null) return response.bytes;
-		if (keyId !== cipher?.keyId) throw new RequestError('unknown_key');
-		return await cipher.decryptBytes(response.bytes, toCipherAddress(address));
+		if (keyId === null) {
+			if (cipher) await verifyDownload?.(address, 'plaintext');
+			return response.bytes;
+		}
+		const bytes = await cipher
+			?.decryptBytes(response.bytes, toCipherAddress(address))
+			.catch(() => null);
+		if (cipher) await verifyDownload?.(address, bytes ? 'authenticated' : 'damaged');
+		if (!bytes) throw new RequestError('unknown_key');
+		return bytes;
 	} catch (error) {
 		if (hasErrorCode(error, 'not_found')) return null;
 		throw error;
