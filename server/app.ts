@@ -14,6 +14,7 @@ import { sendError } from './http/errors';
 import { registerSecurityHeaders } from './http/security-headers';
 import { registerWebApp } from './http/web-app';
 import { registerPublicRoutes, registerSessionRoutes } from './routes';
+import { sendRoutingError } from './routes/public-pages';
 
 /** A route that takes more sets its own `bodyLimit`. */
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
@@ -42,7 +43,7 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
 		trustProxy: config.trustedProxies,
 		bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
 		requestTimeout: REQUEST_TIMEOUT_MS,
-		frameworkErrors: sendError,
+		frameworkErrors: sendRoutingError,
 		return503OnClosing: false,
 	});
 	app.setErrorHandler(sendError);

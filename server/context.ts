@@ -6,6 +6,7 @@ import type { PhotoStore } from './photo-store/types';
 import type { BackgroundTasks } from './services/background-tasks';
 import type { BatchedQueries } from './services/batched-queries';
 import type { Mailer } from './services/mailer';
+import type { OutboundNetwork } from './services/publishing/public-fetch';
 import type { ChangeNotifier } from './services/sync/change-notifier';
 
 /** The dependencies of routes and services. None holds state that a second process would need. */
@@ -15,6 +16,7 @@ export interface ServerContext {
 	readonly batchedQueries: BatchedQueries;
 	readonly logger: Logger;
 	readonly mailer: Mailer;
+	readonly outboundNetwork: OutboundNetwork;
 	readonly photoStore: PhotoStore;
 	readonly changeNotifier: ChangeNotifier;
 	readonly backgroundTasks: BackgroundTasks;

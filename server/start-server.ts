@@ -14,6 +14,7 @@ import { BackgroundTasks } from './services/background-tasks';
 import { createBatchedQueries } from './services/batched-queries';
 import { createSmtpMailer } from './services/mailer';
 import { MAINTENANCE_INTERVAL_MS, runMaintenance } from './services/maintenance';
+import { systemNetwork } from './services/publishing/public-fetch';
 import { ChangeNotifier } from './services/sync/change-notifier';
 
 export interface RunningServer {
@@ -51,6 +52,7 @@ async function createContext(config: ServerConfig, logger: Logger): Promise<Serv
 		photoStore,
 		batchedQueries: createBatchedQueries(pool),
 		mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+		outboundNetwork: systemNetwork,
 		changeNotifier: new ChangeNotifier(pool, config.databaseUrl, logger),
 		backgroundTasks: new BackgroundTasks(logger),
 		getTime: Date.now,

@@ -28,8 +28,6 @@ const CONTENT_SECURITY_POLICY = {
 export function registerSecurityHeaders(app: FastifyInstance, publicUrl: string): void {
 	const setHeaders = helmet({
 		contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
-		// The OAuth popup reports back through window.opener.
-		crossOriginOpenerPolicy: false,
 		strictTransportSecurity: publicUrl.startsWith('https:') && { includeSubDomains: false },
 	});
 	app.addHook('onRequest', (request, reply, done) => {

@@ -5,6 +5,7 @@ import { defineAuthContract } from './auth-contract';
 import { defineEncryptionContract } from './encryption-contract';
 import { defineIsolationContract } from './isolation-contract';
 import { definePhotoContract } from './photo-contract';
+import { definePublishingContract } from './publishing-contract';
 import { definePurgeContract } from './purge-contract';
 import { defineSyncContract } from './sync-contract';
 import type { ContractTarget } from './target';
@@ -20,6 +21,7 @@ export function defineContract(startTarget: () => Promise<ContractTarget>): void
 	describe('account', () => defineAccountContract(target));
 	describe('sync', () => defineSyncContract(target));
 	describe('photos', () => definePhotoContract(target));
+	describe('publishing', () => definePublishingContract(target));
 	describe('purge', () => definePurgeContract(target));
 	describe('encryption', () => defineEncryptionContract(target));
 	describe('isolation', () => defineIsolationContract(target));

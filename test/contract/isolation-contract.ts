@@ -25,11 +25,17 @@ const SESSION_ROUTES = [
 	'POST /photos',
 	'POST /photos/lookup',
 	'GET /photos/:id/display',
+	'GET /publications',
+	'POST /entries/:id/publish',
+	'DELETE /entries/:id/publish',
+	'GET /entries/:id/stats',
+	'PUT /entries/:id/posts/:id',
+	'DELETE /entries/:id/posts/:id',
 ];
 
 export function defineIsolationContract(target: ContractTarget): void {
 	it.each(SESSION_ROUTES)('answers %s without a valid token with 401', async (route) => {
-		const [method, path] = route.replace(':id', randomUUID()).split(' ');
+		const [method, path] = route.replaceAll(':id', randomUUID()).split(' ');
 		for (const token of [undefined, 'unknown']) {
 			const response = await createApiClient(target.urls, token).sendRequest(method, path);
 			expect([response.status, response.body.error.code]).toEqual([401, 'unauthorized']);

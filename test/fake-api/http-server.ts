@@ -10,6 +10,7 @@ import { registerWeatherRoutes } from '../../server/routes/weather';
 import type { MagicLink } from '../../server/services/account/magic-link-mail';
 import { createFakeSession, findFakeAccount, registerFakeAuthRoutes } from './auth-routes';
 import { FakeApi } from './core';
+import { registerFakePublishingRoutes } from './publishing-routes';
 import { registerFakeSessionRoutes } from './session-routes';
 
 /** Serves `api` on a free loopback port, with the routes of the real server. */
@@ -22,6 +23,7 @@ export async function startFakeApiServer(api = new FakeApi()) {
 	app.get('/health', async () => ({ status: 'ok' }));
 	registerWeatherRoutes(app, api);
 	registerFakeAuthRoutes(app, api, sentLinks);
+	registerFakePublishingRoutes(app, api);
 	registerFakeSessionRoutes(app, api);
 	return {
 		api,

@@ -19,7 +19,7 @@ import { readUploadedFile } from '../../server/http/multipart';
 import { detectContentType } from '../../server/services/photos/upload';
 import type { FakeApi } from './core';
 
-function authenticateRequest(api: FakeApi, request: FastifyRequest) {
+export function authenticateRequest(api: FakeApi, request: FastifyRequest) {
 	const token = request.headers.authorization?.replace('Bearer ', '') ?? '';
 	for (const account of api.accounts.values()) {
 		const session = account.sessions.get(token);

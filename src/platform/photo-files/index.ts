@@ -59,10 +59,10 @@ export const photoFiles: PhotoFiles = {
 			if (directory.exists) directory.delete();
 		}
 	},
-	createUploadForm(fieldName, bytes) {
+	createUploadForm(fieldName, bytes, part = { name: 'photo', type: 'application/octet-stream' }) {
 		const file = writeTemporaryFile(bytes);
 		const body = new FormData();
-		body.append(fieldName, { uri: file.uri, name: 'photo', type: 'application/octet-stream' });
+		body.append(fieldName, { uri: file.uri, ...part });
 		return { body, release: () => file.exists && file.delete() };
 	},
 };

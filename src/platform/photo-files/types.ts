@@ -22,6 +22,10 @@ export interface PhotoFiles {
 	/** Ignores names that do not exist. */
 	removeFiles(names: readonly string[]): Promise<void>;
 	removeAllFiles(): Promise<void>;
-	/** Builds a multipart body whose only part, `fieldName`, holds `bytes`. */
-	createUploadForm(fieldName: string, bytes: ImageBytes): UploadForm;
+	/** Builds a multipart body whose only part, `fieldName`, holds `bytes`, untyped by default. */
+	createUploadForm(
+		fieldName: string,
+		bytes: ImageBytes,
+		file?: { name: string; type: string },
+	): UploadForm;
 }

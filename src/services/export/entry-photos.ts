@@ -12,7 +12,7 @@ const MIN_PHOTO_EDGE = 160;
 
 /** Renders the available photos of `entry` by id, smaller where they would exceed `maxBytes` together. */
 export async function renderEntryPhotos(
-	{ renderPhoto }: ExportSource,
+	{ renderPhoto }: Pick<ExportSource, 'renderPhoto'>,
 	entry: Entry,
 	maxBytes: number,
 ): Promise<Map<string, OutgoingPhoto>> {
