@@ -20,8 +20,6 @@ import { DeleteAccountSheet } from './delete-account-sheet';
 import { DeviceList } from './device-list';
 import { SignOutSheet } from './sign-out-sheet';
 
-const CONFLICT_PREVIEW_LENGTH = 60;
-
 function ConflictList() {
 	const conflicts = useConflicts();
 	if (conflicts.length === 0) return null;
@@ -32,7 +30,7 @@ function ConflictList() {
 					key={id}
 					icon={Split}
 					title={formatInstant(createdAt, 'dateTime', timeZone)}
-					description={[...preview].slice(0, CONFLICT_PREVIEW_LENGTH).join('')}
+					description={preview.replace(/^(.{60}).+/u, '$1…')}
 					onPress={() => navigateToEntry(id)}
 				/>
 			))}

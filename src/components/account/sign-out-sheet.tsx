@@ -50,7 +50,7 @@ function SignOutForm({ onClose }: Pick<SignOutSheetProps, 'onClose'>) {
 						isError
 						icon={TriangleAlert}
 						title="Only on this device"
-						message={warnings.data.join('\n')}
+						message={warnings.data.map((line) => `• ${line}`).join('\n')}
 					/>
 					<TypedConfirmation
 						expectedWord="erase"

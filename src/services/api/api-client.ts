@@ -61,6 +61,7 @@ async function sendHttpRequest(
 			signal: request.signal,
 			responseType,
 			validateStatus: null,
+			maxRedirects: 0,
 			transitional: { clarifyTimeoutError: true },
 		});
 	} catch (error) {

@@ -101,9 +101,9 @@ export async function applyPage(
 			}
 			const { id, updatedAt } = row;
 			const previous = storedRecords.get(id);
-			const state = previous ? mergeRecords(previous.state, remote) : remote;
+			const state = previous ? mergeRecords(previous.state, remote.state) : remote.state;
 			const needsEncryption = cipher !== null && row.keyId === null;
-			const isPending = needsEncryption || !isEqual(state, remote);
+			const isPending = needsEncryption || !isEqual(state, remote.state);
 			if (previous && isEqual(state, previous.state))
 				transaction.add(updateSyncStatus({ id, updatedAt, isPending: Number(isPending) }));
 			else if (needsEncryption && !checkpoint.acceptsPlaintext) skipRow(row, 'plaintext');
@@ -112,6 +112,7 @@ export async function applyPage(
 					id,
 					previous,
 					state,
+					stateJson: previous ? undefined : remote.json,
 					syncStatus: { baseUpdatedAt: updatedAt, isPending },
 				});
 		}

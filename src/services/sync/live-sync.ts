@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit/function';
 import { subscribeToEvent } from '../journal';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
+import { listPendingIds } from './sync-counts';
 import type { SyncSession } from './sync-session';
 import { drainPendingRecords, synchronizeRecords } from './synchronize';
 
@@ -38,9 +39,13 @@ export async function runLiveSync(session: SyncSession, onIdle: () => void): Pro
 				continue;
 			}
 			hasLocalChange = false;
-			const { acceptedCount, outdatedCount } = await pushChanges(session, {
-				maxBatchCount: 1,
-			});
+			const { acceptedCount, outdatedCount } = await pushChanges(
+				session,
+				await listPendingIds(session.journal),
+				{
+					maxBatchCount: 1,
+				},
+			);
 			if (acceptedCount + outdatedCount > 0) break;
 			onIdle();
 		}

@@ -9,7 +9,8 @@ import { PHOTO_FIELD_PREFIX } from '../entry/entry-fields';
 import { recordStateSchema } from '../record/record-schema';
 import { isDeleted, isDraft, isPurged, toTombstone } from '../record/record-state';
 
-export const PAYLOAD_FORMAT_VERSION = 1;
+const PAYLOAD_FORMAT_VERSION = 1;
+const NEVER_DELETED_PATTERN = /^\{"kind":"\w+","vector":\{[^}]*\},"deletedVector":\{\}/;
 
 export interface PendingRecord {
 	readonly id: string;
@@ -35,31 +36,46 @@ function listPhotoIds({ fields }: RecordState): string[] {
 		.map((name) => name.slice(PHOTO_FIELD_PREFIX.length));
 }
 
+/** What the server needs to purge a record and to keep its photos. Most states need no parsing. */
+function readMetadata(json: string) {
+	if (NEVER_DELETED_PATTERN.test(json) && !json.includes(`"${PHOTO_FIELD_PREFIX}`))
+		return { tombstoneJson: null, isPurged: false, photoIds: [] };
+	const state: RecordState = JSON.parse(json);
+	return {
+		tombstoneJson:
+			isDeleted(state) && !isPurged(state) ? JSON.stringify(toTombstone(state)) : null,
+		isPurged: isPurged(state),
+		photoIds: listPhotoIds(state),
+	};
+}
+
 export async function encodeRecord(
 	cipher: AccountCipher | null,
 	{ id, baseUpdatedAt, json }: PendingRecord,
 ): Promise<RecordWrite> {
-	const state: RecordState = JSON.parse(json);
-	const isInTrash = isDeleted(state) && !isPurged(state);
+	const metadata = readMetadata(json);
 	return {
 		id,
 		baseUpdatedAt,
 		formatVersion: PAYLOAD_FORMAT_VERSION,
 		keyId: cipher?.keyId ?? null,
 		payload: await encodePayload(cipher, id, json),
-		tombstone: isInTrash
-			? await encodePayload(cipher, id, JSON.stringify(toTombstone(state)))
-			: null,
-		isPurged: isPurged(state),
-		photoIds: listPhotoIds(state),
+		tombstone:
+			metadata.tombstoneJson && (await encodePayload(cipher, id, metadata.tombstoneJson)),
+		isPurged: metadata.isPurged,
+		photoIds: metadata.photoIds,
 	};
+}
+
+function isRecordState(value: unknown): value is RecordState {
+	return recordStateSchema.safeParse(value).success;
 }
 
 /** Returns the row's state, or the reason why it cannot be read. */
 export async function decodeRow(
 	cipher: AccountCipher | null,
 	{ id, formatVersion, keyId, payload }: RecordRow,
-): Promise<RecordState | 'damaged' | 'newerFormat'> {
+): Promise<{ state: RecordState; json: string } | 'damaged' | 'newerFormat'> {
 	if (formatVersion > PAYLOAD_FORMAT_VERSION) return 'newerFormat';
 	if (payload === null || (keyId !== null && keyId !== cipher?.keyId)) return 'damaged';
 	try {
@@ -67,8 +83,8 @@ export async function decodeRow(
 			cipher && keyId !== null
 				? utf8toString(await cipher.decryptBytes(fromBase64(payload), `record/${id}`))
 				: payload;
-		const state = recordStateSchema.parse(JSON.parse(json));
-		return isDraft(state) ? 'damaged' : state;
+		const state: unknown = JSON.parse(json);
+		return isRecordState(state) && !isDraft(state) ? { state, json } : 'damaged';
 	} catch {
 		return 'damaged';
 	}

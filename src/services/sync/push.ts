@@ -1,6 +1,8 @@
-import { gt, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
+import { isAnyOf } from '@/db/expressions';
 import { records } from '@/db/schema/records';
 import { hasErrorCode, RequestError } from '@/errors/request-error';
 import { pushResponseSchema } from '@common/api/sync';
@@ -29,7 +31,7 @@ function addOutcomes(left: PushOutcome, right: PushOutcome): PushOutcome {
 }
 
 /** The bases and the cursor come from one snapshot, so the server can tell if it never issued them. */
-function loadBatch(session: SyncSession, afterId: string) {
+function loadBatch(session: SyncSession, ids: readonly string[]) {
 	const { database } = session.journal;
 	return database.write(async () => {
 		const { cursor, unreadableRows } = await loadCheckpoint(session);
@@ -40,16 +42,11 @@ function loadBatch(session: SyncSession, afterId: string) {
 				json: sql<string>`${records.state}`,
 			})
 			.from(records)
-			.where(sql`is_pending and ${gt(records.id, afterId)}`)
-			.orderBy(records.id)
-			.limit(session.pushRecordCount);
-		return {
-			cursor,
-			batch: rows.filter(
-				({ id, json }) => !unreadableRows[id] && session.rejections.get(id)?.json !== json,
-			),
-			lastId: rows[session.pushRecordCount - 1]?.id,
-		};
+			.where(sql`is_pending and ${isAnyOf(records.id, ids)}`);
+		const batch = rows.filter(
+			({ id, json }) => !unreadableRows[id] && session.rejections.get(id)?.json !== json,
+		);
+		return { cursor, batch };
 	});
 }
 
@@ -110,31 +107,28 @@ async function sendBatch(
 	);
 }
 
-/** Sends pending records. It changes nothing in the database: only a pull marks a record synced. */
+interface PushOptions {
+	readonly maxBatchCount?: number;
+	readonly onBatchSent?: (acceptedCount: number) => void;
+}
+
+/** Sends `pendingIds`. It changes nothing in the database: only a pull marks a record synced. */
 export async function pushChanges(
 	session: SyncSession,
-	{
-		maxBatchCount = 25,
-		onBatchSent,
-	}: { maxBatchCount?: number; onBatchSent?: (acceptedCount: number) => void } = {},
+	pendingIds: readonly string[],
+	{ maxBatchCount = MAX_UNCONFIRMED_WRITES, onBatchSent }: PushOptions,
 ): Promise<PushOutcome> {
+	const queue = chunk(pendingIds, session.pushRecordCount);
 	let outcome = EMPTY_OUTCOME;
 	let batchCount = 0;
-	let nextId: Promise<string | undefined> = Promise.resolve('');
 
 	async function sendBatches(): Promise<void> {
 		while (batchCount < maxBatchCount) {
+			const ids = queue.shift();
+			if (!ids) return;
 			batchCount++;
-			const loading = nextId.then((afterId) =>
-				afterId === undefined ? null : loadBatch(session, afterId),
-			);
-			nextId = loading.then(
-				(loaded) => loaded?.lastId,
-				() => undefined,
-			);
-			const loaded = await loading;
-			if (!loaded) return;
-			const batchOutcome = await sendBatch(session, loaded.cursor, loaded.batch);
+			const { cursor, batch } = await loadBatch(session, ids);
+			const batchOutcome = await sendBatch(session, cursor, batch);
 			outcome = addOutcomes(outcome, batchOutcome);
 			// Refused records must not use up the limit, or those after them would never be sent.
 			if (batchOutcome.acceptedCount + batchOutcome.outdatedCount === 0) batchCount--;
@@ -143,6 +137,6 @@ export async function pushChanges(
 	}
 
 	// Two senders: one encodes its batch while the server stores the other's.
-	await Promise.all([sendBatches(), sendBatches()]).finally(() => (batchCount = Infinity));
+	await Promise.all([sendBatches(), sendBatches()]).finally(() => queue.splice(0));
 	return outcome;
 }

@@ -30,6 +30,14 @@ export async function countPendingRecords({ database }: Journal): Promise<number
 	return row?.recordCount ?? 0;
 }
 
+/** In storage order, so that confirming a push writes each database page once. */
+export async function listPendingIds({ database }: Journal): Promise<string[]> {
+	const rows = await database.orm.values<[string]>(
+		sql`select id from records indexed by records_pending where is_pending order by rowid`,
+	);
+	return rows.map(([id]) => id);
+}
+
 export async function isRecordPending({ database }: Journal, id: string): Promise<boolean> {
 	const [row] = await database.orm
 		.select({ isPending: records.isPending })
