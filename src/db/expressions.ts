@@ -11,15 +11,20 @@ export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[]
 	return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
-/** Compiles the insert of a whole row; with `conflictTarget`, it updates an existing row. */
-export function compileInsert<Table extends SQLiteTable>(
+/**
+ * Compiles the insert of a whole row; with `conflictTarget`, it updates an existing row. The value
+ * of `encodedColumn` is passed as the text to store.
+ */
+export function compileInsert<Table extends SQLiteTable, Encoded extends string = never>(
 	table: Table,
 	conflictTarget?: SQLiteColumn,
-): (row: Table['$inferSelect']) => SqlStatement {
-	const values: Record<string, Placeholder> = {};
+	encodedColumn?: Encoded,
+): (row: Omit<Table['$inferSelect'], Encoded> & Record<Encoded, string>) => SqlStatement {
+	const values: Record<string, Placeholder | SQL> = {};
 	const set: Record<string, SQL> = {};
 	for (const [name, column] of Object.entries(getTableColumns<SQLiteTable>(table))) {
-		values[name] = sql.placeholder(name);
+		values[name] =
+			name === encodedColumn ? sql`${sql.placeholder(name)}` : sql.placeholder(name);
 		if (column !== conflictTarget)
 			set[name] = sql`excluded.${sql.identifier(toSnakeCase(name))}`;
 	}

@@ -18,6 +18,8 @@ export interface RecordChange {
 	/** The row as loaded in the same `write` task. */
 	readonly previous: StoredRecord | undefined;
 	readonly state: RecordState;
+	/** `state` as JSON, if the caller already has it. */
+	readonly stateJson?: string;
 	/** Set by a pull. Any other change keeps the base and marks the record pending. */
 	readonly syncStatus?: Pick<StoredRecord, 'baseUpdatedAt' | 'isPending'>;
 }
@@ -25,7 +27,7 @@ export interface RecordChange {
 /** Returns the next state; returning `state` itself writes nothing. */
 export type RecordUpdate = (state: RecordState, author: Author) => RecordState;
 
-const upsertRecord = compileInsert(records, records.id);
+const upsertRecord = compileInsert(records, records.id, 'state');
 
 export function getAuthor(journal: Journal): Author {
 	return { writerId: journal.writerId, time: journal.getTime() };
@@ -55,12 +57,12 @@ export async function writeRecords(
 	origin: ChangeOrigin = 'local',
 ): Promise<void> {
 	if (changes.length === 0) return;
-	for (const { id, previous, state, syncStatus } of changes) {
+	for (const { id, previous, state, stateJson, syncStatus } of changes) {
 		transaction.add(
 			upsertRecord({
 				id,
 				kind: state.kind,
-				state,
+				state: stateJson ?? JSON.stringify(state),
 				isDraft: isDraft(state),
 				baseUpdatedAt: previous?.baseUpdatedAt ?? null,
 				isPending: !isDraft(state),
