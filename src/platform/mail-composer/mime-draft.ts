@@ -1,4 +1,4 @@
-import { base64 } from '@scure/base';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { chunk } from 'es-toolkit/array';
 
 import type { OutputAddress } from '../output-files/types';
@@ -14,12 +14,12 @@ function encodeText(text: string): Uint8Array {
 
 function encodeHeaderValue(value: string): string {
 	return chunk([...value], CHARACTERS_PER_WORD)
-		.map((characters) => `=?UTF-8?B?${base64.encode(encodeText(characters.join('')))}?=`)
+		.map((characters) => `=?UTF-8?B?${toBase64(encodeText(characters.join('')))}?=`)
 		.join(`${CRLF} `);
 }
 
 function formatPart(headers: readonly string[], content: Uint8Array): string {
-	const body = base64.encode(content).replace(/.{76}/g, `$&${CRLF}`);
+	const body = toBase64(content).replace(/.{76}/g, `$&${CRLF}`);
 	return [...headers, 'Content-Transfer-Encoding: base64', '', body].join(CRLF);
 }
 

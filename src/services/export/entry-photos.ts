@@ -1,4 +1,4 @@
-import { base64 } from '@scure/base';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { sumBy } from 'es-toolkit/math';
 
 import type { Entry } from '@/types/entry';
@@ -31,5 +31,5 @@ export async function renderEntryPhotos(
 
 /** A print engine or a recipient cannot read the app's files, so the bytes go into the address. */
 export function embedPhoto(photo: OutgoingPhoto | undefined): ResolvedPhoto | null {
-	return photo ? { ...photo, src: `data:image/jpeg;base64,${base64.encode(photo.bytes)}` } : null;
+	return photo ? { ...photo, src: `data:image/jpeg;base64,${toBase64(photo.bytes)}` } : null;
 }
