@@ -16,7 +16,7 @@ jest.mock('@/services/archive/zip-library', () => {
 
 it('imports a picked zip and removes the picker’s copy', async () => {
 	const chunks = [];
-	const archive = createArchiveWriter(
+	const archive = await createArchiveWriter(
 		async (chunk) => void chunks.push(chunk),
 		async () => undefined,
 	);

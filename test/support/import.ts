@@ -30,7 +30,7 @@ export function toPickedFiles(files: FileTree): PickedFile[] {
 
 export async function createZip(files: FileTree): Promise<Buffer> {
 	const chunks: Uint8Array[] = [];
-	const archive = createArchiveWriter(
+	const archive = await createArchiveWriter(
 		async (chunk) => void chunks.push(chunk),
 		async () => undefined,
 	);

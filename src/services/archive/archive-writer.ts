@@ -1,5 +1,5 @@
 import type { Checkpoint } from './checkpoint';
-import { Uint8ArrayReader, ZipWriter } from './zip-library';
+import { loadZipLibrary } from './zip-library';
 
 export type ByteSink = (chunk: Uint8Array<ArrayBuffer>) => Promise<void>;
 
@@ -11,7 +11,11 @@ export interface ArchiveWriter {
 }
 
 /** Streams a zip to `write`. It becomes ZIP64 past 4 GB or 65,535 files. */
-export function createArchiveWriter(write: ByteSink, passCheckpoint: Checkpoint): ArchiveWriter {
+export async function createArchiveWriter(
+	write: ByteSink,
+	passCheckpoint: Checkpoint,
+): Promise<ArchiveWriter> {
+	const { Uint8ArrayReader, ZipWriter } = await loadZipLibrary();
 	const zipWriter = new ZipWriter(
 		new WritableStream<Uint8Array<ArrayBuffer>>({
 			async write(chunk) {

@@ -271,7 +271,7 @@ describe('the Markdown zip', () => {
 		const { zip } = await exportArchive(library, {}, writeMarkdownArchive);
 		const markdown = String((await extractZip(zip))['2025-11-20-0400.md']);
 		expect(markdown).toContain(
-			'---\ndate: 2025-11-20T04:00:00+08:00\ntime_zone: Asia/Shanghai\n',
+			'---\ndate: 2025-11-20T04:00:00+08:00\ntime_zone: "Asia/Shanghai"\n',
 		);
 		expect(markdown).toContain(`![](photos/${entries[2].photos[0].id}.jpg)`);
 

@@ -12,8 +12,7 @@ function formatDateWithOffset({ createdAt, timeZone }: Entry): string {
 	return `${localDateTime}${offset < 0 ? '-' : '+'}${hoursAndMinutes}`;
 }
 
-/** The front matter of an exported Markdown file. Null values are not written. */
-export function toFrontMatter(entry: Entry, photoPaths: readonly string[]) {
+function toFrontMatter(entry: Entry, photoPaths: readonly string[]) {
 	const { context } = entry;
 	return {
 		date: formatDateWithOffset(entry),
@@ -37,3 +36,12 @@ export function toFrontMatter(entry: Entry, photoPaths: readonly string[]) {
 
 /** The importer must read each of these. */
 export type FrontMatterKey = keyof ReturnType<typeof toFrontMatter>;
+
+/** The YAML block of an exported file, without null values. A JSON value is valid YAML. */
+export function formatFrontMatter(entry: Entry, photoPaths: readonly string[]): string {
+	const { date, ...values } = toFrontMatter(entry, photoPaths);
+	const lines = Object.entries(values)
+		.filter(([, value]) => value !== null)
+		.map(([key, value]) => `${key}: ${JSON.stringify(value)}\n`);
+	return `---\ndate: ${date}\n${lines.join('')}---\n`;
+}

@@ -73,7 +73,7 @@ export async function writeBackup(
 	{ entryIds, write, readPhoto, onProgress, signal }: ArchiveOptions,
 ): Promise<ArchiveResult> {
 	const passCheckpoint = createCheckpoint(signal);
-	const archive = createArchiveWriter(write, passCheckpoint);
+	const archive = await createArchiveWriter(write, passCheckpoint);
 	const photoWriter = createPhotoWriter(archive, readPhoto);
 	const totalCount = entryIds?.length ?? (await journal.database.orm.$count(entries));
 	const recordFiles: string[] = [];

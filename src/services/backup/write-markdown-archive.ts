@@ -1,7 +1,5 @@
 import { not } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array';
-import { omitBy } from 'es-toolkit/object';
-import { stringify } from 'yaml';
 
 import { entries } from '@/db/schema/entries';
 import type { Entry } from '@/types/entry';
@@ -12,7 +10,7 @@ import { createArchiveWriter } from '../archive/archive-writer';
 import { createCheckpoint } from '../archive/checkpoint';
 import { loadEntries } from '../entry/entry-store';
 import type { Journal } from '../journal';
-import { toFrontMatter } from './front-matter';
+import { formatFrontMatter } from './front-matter';
 import { createPhotoWriter } from './photo-writer';
 import type { ArchiveOptions, ArchiveResult } from './types';
 
@@ -29,17 +27,13 @@ async function listLiveEntryIds({ database }: Journal): Promise<string[]> {
 }
 
 function formatMarkdownFile(entry: Entry, photoPaths: ReadonlyMap<string, string>): string {
-	const frontMatter = omitBy(
-		toFrontMatter(entry, [...photoPaths.values()]),
-		(value) => value === null,
-	);
 	const text = entry.texts
 		.join(CONFLICT_SEPARATOR)
 		.replace(PHOTO_PATTERN, (_source, caption: string, photoId: string) => {
 			const path = photoPaths.get(photoId.toLowerCase());
 			return path ? `![${caption}](${path})` : caption;
 		});
-	return `---\n${stringify(frontMatter, { lineWidth: 0 })}---\n\n${text}\n`;
+	return `${formatFrontMatter(entry, [...photoPaths.values()])}\n${text}\n`;
 }
 
 /** Writes a zip with one Markdown file for each entry, named by its local time, and the photos. */
@@ -48,7 +42,7 @@ export async function writeMarkdownArchive(
 	{ entryIds, write, readPhoto, onProgress, signal }: ArchiveOptions,
 ): Promise<ArchiveResult> {
 	const passCheckpoint = createCheckpoint(signal);
-	const archive = createArchiveWriter(write, passCheckpoint);
+	const archive = await createArchiveWriter(write, passCheckpoint);
 	const photoWriter = createPhotoWriter(archive, readPhoto);
 	const ids = entryIds ?? (await listLiveEntryIds(journal));
 	const nameCounts = new Map<string, number>();

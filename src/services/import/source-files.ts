@@ -1,17 +1,12 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import type { FileEntry } from '@zip.js/zip.js/index-native.cjs';
 import { sumBy } from 'es-toolkit/math';
 
 import type { PickedFile } from '@/platform/import-files/types';
 import { createTimeSlicer } from '@/utils/time-slice';
 
 import type { Checkpoint } from '../archive/checkpoint';
-import {
-	ERR_UNSAFE_FILENAME,
-	type FileEntry,
-	Reader,
-	Uint8ArrayWriter,
-	ZipReader,
-} from '../archive/zip-library';
+import { loadZipLibrary } from '../archive/zip-library';
 import { ImportError, SourceRefusedError } from './import-error';
 import type { SourceFile } from './types';
 
@@ -24,26 +19,22 @@ const ZIP_NAME = /\.zip$/i;
 /** What operating systems and editors add to a directory. */
 const HIDDEN_PATH = /(^|\/)(__MACOSX\/|\.[^/]|(Thumbs\.db|desktop\.ini)$)/i;
 
-class RangeReader extends Reader<PickedFile> {
-	private readonly file: PickedFile;
-	private readonly yieldIfDue = createTimeSlicer();
+type ZipLibrary = Awaited<ReturnType<typeof loadZipLibrary>>;
 
-	constructor(file: PickedFile) {
-		super(file);
-		this.file = file;
-		this.size = file.byteCount;
-	}
+function openZip({ Reader, ZipReader }: ZipLibrary, file: PickedFile) {
+	const yieldIfDue = createTimeSlicer();
+	class RangeReader extends Reader<PickedFile> {
+		override size = file.byteCount;
 
-	override async readUint8Array(
-		offset: number,
-		length: number,
-	): Promise<Uint8Array<ArrayBuffer>> {
-		await this.yieldIfDue();
-		return this.file.readRange(offset, length);
+		override async readUint8Array(offset: number, length: number) {
+			await yieldIfDue();
+			return file.readRange(offset, length);
+		}
 	}
+	return new ZipReader(new RangeReader(file));
 }
 
-function toSourceFile(entry: FileEntry): SourceFile {
+function toSourceFile({ Uint8ArrayWriter }: ZipLibrary, entry: FileEntry): SourceFile {
 	if (entry.encrypted) {
 		throw new SourceRefusedError(
 			'This zip file has a password. Unpack it and zip it again without one.',
@@ -61,7 +52,7 @@ function toSourceFile(entry: FileEntry): SourceFile {
 	};
 }
 
-function refuseArchive(cause: unknown): never {
+function refuseArchive({ ERR_UNSAFE_FILENAME }: ZipLibrary, cause: unknown): never {
 	throw new SourceRefusedError(
 		cause instanceof Error && cause.message === ERR_UNSAFE_FILENAME
 			? 'This zip file holds a path that leads outside it, so it was not opened.'
@@ -71,16 +62,19 @@ function refuseArchive(cause: unknown): never {
 }
 
 async function listArchive(archive: PickedFile, passCheckpoint: Checkpoint): Promise<SourceFile[]> {
-	const zipEntries = new ZipReader(new RangeReader(archive)).getEntriesGenerator();
+	const library = await loadZipLibrary();
+	const zipEntries = openZip(library, archive).getEntriesGenerator();
 	const files: SourceFile[] = [];
 	for (let fileCount = 0; ; fileCount++) {
 		await passCheckpoint();
-		const { done, value: entry } = await zipEntries.next().catch(refuseArchive);
+		const { done, value: entry } = await zipEntries
+			.next()
+			.catch((cause: unknown) => refuseArchive(library, cause));
 		if (done) break;
 		if (fileCount === MAX_FILE_COUNT) {
 			throw new SourceRefusedError('This zip file holds more than 1,000,000 files.');
 		}
-		if (!entry.directory) files.push(toSourceFile(entry));
+		if (!entry.directory) files.push(toSourceFile(library, entry));
 	}
 	const maxByteCount = Math.max(MAX_TEXT_FILE_BYTES, archive.byteCount * MAX_EXPANSION_RATIO);
 	if (sumBy(files, ({ byteCount }) => byteCount) > maxByteCount) {

@@ -88,7 +88,7 @@ export function parseNote(source: string): Note {
 	// hashtags of `tags: #a #b` as a comment.
 	const [, values] = attempt((): unknown =>
 		parse(
-			yaml.replace(/^tags?:.*#.*$/im, (line) => line.replace(/(?<=[\s[,])#(?=\S)/g, '')),
+			yaml.replace(/^tags?:[^"\n]*$/im, (line) => line.replace(/(?<=[\s[,])#(?=\S)/g, '')),
 			{ schema: 'failsafe', customTags: ['null'], logLevel: 'error' },
 		),
 	);
