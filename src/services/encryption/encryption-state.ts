@@ -10,7 +10,7 @@ const encryptionStateSchema = z.object({
 	isOfferOpen: z.boolean(),
 	/** Once set, no server response clears it: this device uploads no more plaintext. */
 	requiredKeyId: z.string().nullable(),
-	/** Kept to register the key again with a restored server. */
+	/** Null until this device has adopted that key. A restored server gets it back from here. */
 	wrappedKey: z.string().nullable(),
 	/** True from the writer's own request until the server's plaintext rows have been replaced. */
 	acceptsPlaintext: z.boolean(),
@@ -32,7 +32,9 @@ export async function writeEncryptionState(
 	changes: Partial<EncryptionState>,
 ): Promise<void> {
 	const state = await getDeviceValue(journal, ENCRYPTION_STATE);
-	writeDeviceValue(journal, transaction, ENCRYPTION_STATE, { ...state, ...changes });
+	const isSameKey = (changes.requiredKeyId ?? state.requiredKeyId) === state.requiredKeyId;
+	const wrappedKey = isSameKey ? state.wrappedKey : null;
+	writeDeviceValue(journal, transaction, ENCRYPTION_STATE, { ...state, wrappedKey, ...changes });
 }
 
 export function updateEncryptionState(

@@ -8,6 +8,7 @@ import { createSyncAccount } from '../../../test/support/sync-devices';
 import { getDeviceValue } from '../device-values';
 import { updateEntries } from '../entry/entry-store';
 import { moveToTrash } from '../entry/entry-updates';
+import { eraseJournal } from '../erase-journal';
 import { SYNC_CHECKPOINT } from '../sync/sync-values';
 import { acceptPlaintextRows, replaceDamagedRows } from '../sync/unreadable-rows';
 import {
@@ -116,6 +117,15 @@ describe('turning encryption on', () => {
 		await first.runSync();
 		expect(await first.getTexts(offlineId)).toEqual(['secret offline']);
 		expect(dumpRows()).not.toContain('secret ');
+	});
+
+	it('asks for the code if the keychain has outlived the database', async () => {
+		const code = await enableEncryption(first);
+		await eraseJournal(first.journal);
+		await expect(first.runSync()).rejects.toThrow('recovery code');
+		expect(await getStatus(first)).toBe('locked');
+		await unlockDevice(first, code);
+		expect(await getStatus(first)).toBe('on');
 	});
 
 	it('on two devices at once ends with one key', async () => {

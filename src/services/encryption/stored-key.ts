@@ -44,12 +44,16 @@ export async function loadStoredKey({ secretStore }: KeyContext): Promise<KeyMat
 export async function loadEncryption(
 	context: KeyContext,
 ): Promise<{ encryptionStatus: EncryptionStatus; cipher: AccountCipher | null }> {
-	const { isOfferOpen, requiredKeyId } = await getDeviceValue(context.journal, ENCRYPTION_STATE);
+	const { isOfferOpen, requiredKeyId, wrappedKey } = await getDeviceValue(
+		context.journal,
+		ENCRYPTION_STATE,
+	);
 	if (!requiredKeyId)
 		return { encryptionStatus: isOfferOpen ? 'undecided' : 'off', cipher: null };
 	// The recovery code replaces a secret that cannot be read.
 	const material = await loadStoredKey(context).catch(() => null);
-	if (material?.keyId !== requiredKeyId) return { encryptionStatus: 'locked', cipher: null };
+	if (!wrappedKey || material?.keyId !== requiredKeyId)
+		return { encryptionStatus: 'locked', cipher: null };
 	const key = await context.aesGcm.importKey(material.keyBytes);
 	return {
 		encryptionStatus: 'on',
