@@ -6,6 +6,6 @@ import { useAdapters } from './use-runtime';
 /** Returns a function that asks for the notification permission and then schedules the reminders. */
 export function useNotificationRequest(): () => void {
 	const { notifications } = useAdapters();
-	const scheduleReminders = useReminderStore((state) => state.scheduleReminders);
-	return () => void notifications?.requestAccess().then(scheduleReminders, showErrorToast);
+	const refreshSchedule = useReminderStore((state) => state.refreshSchedule);
+	return () => void notifications?.requestAccess().then(refreshSchedule, showErrorToast);
 }

@@ -13,25 +13,25 @@ export function startReminderScheduling({ journal, adapters }: Runtime): StopTas
 	if (!notifications) return () => undefined;
 
 	const runScheduler = createReminderScheduler(journal, notifications, pushGateway);
-	const scheduleReminders = () =>
+	const refreshSchedule = () =>
 		runScheduler().then(
 			(status) => useReminderStore.setState({ status }),
 			() => useReminderStore.setState({ status: 'failed' }),
 		);
-	useReminderStore.setState({ scheduleReminders });
-	void scheduleReminders();
+	useReminderStore.setState({ refreshSchedule });
+	void refreshSchedule();
 
 	const controller = new AbortController();
 	subscribeToEvent(journal, 'deviceValueChanged', controller.signal, ({ key }) => {
-		if (key === REMINDERS.key || key === LOCK_SETTINGS.key) void scheduleReminders();
+		if (key === REMINDERS.key || key === LOCK_SETTINGS.key) void refreshSchedule();
 	});
 	subscribeToEvent(journal, 'erased', controller.signal, () => {
 		useReminderStore.setState({ pendingTap: null });
-		void scheduleReminders();
+		void refreshSchedule();
 	});
 	// The permission or the time zone may have changed while the app was away.
 	const unsubscribeFromLifecycle = lifecycle.onForegroundChange(
-		(isForeground) => isForeground && scheduleReminders(),
+		(isForeground) => isForeground && refreshSchedule(),
 	);
 	const unsubscribeFromTaps = notifications.onTap((reminderId) =>
 		listReminders(journal).then((reminders) => {

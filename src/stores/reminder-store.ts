@@ -5,13 +5,13 @@ import type { NotificationAccess } from '@/platform/notifications/types';
 interface ReminderStoreState {
 	/** The permission that the last scheduling found, or that it failed. */
 	readonly status: NotificationAccess | 'failed' | null;
-	readonly scheduleReminders: (() => Promise<void>) | null;
+	readonly refreshSchedule: (() => Promise<void>) | null;
 	/** A tapped notification whose editor has not opened yet, as while the journal is locked. */
 	readonly pendingTap: { readonly prompt: string | undefined } | null;
 }
 
 export const useReminderStore = create<ReminderStoreState>(() => ({
 	status: null,
-	scheduleReminders: null,
+	refreshSchedule: null,
 	pendingTap: null,
 }));
