@@ -7,7 +7,7 @@ import { formatCount } from '@/utils/format-number';
 
 import { createElementMarker } from './marker-set';
 
-const CLUSTER_OPTIONS = { extent: 256, radius: 64 };
+const CLUSTER_OPTIONS = { extent: 256, radius: 88 };
 
 interface Cluster extends Coordinates {
 	readonly pins: readonly Pin[];
