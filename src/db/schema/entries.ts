@@ -44,6 +44,9 @@ export const entries = sqliteTable(
 		index('entries_deleted')
 			.on(table.deletedAt)
 			.where(sql`deleted`),
+		index('entries_trash')
+			.on(table.sortKey)
+			.where(sql`deleted`),
 		index('entries_conflict')
 			.on(table.sortKey)
 			.where(sql`has_conflict`),

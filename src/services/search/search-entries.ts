@@ -18,20 +18,20 @@ export async function findEntries(
 	journal: Journal,
 	text: string,
 	filter: EntryFilter = {},
-	{ before, limit = SEARCH_PAGE_SIZE }: Omit<PageRequest, 'after'> = {},
+	{ before, after, limit = SEARCH_PAGE_SIZE }: PageRequest = {},
 ): Promise<EntryListItem[]> {
-	if (text.trim() === '') return listEntryPage(journal, filter, { before, limit });
+	if (text.trim() === '') return listEntryPage(journal, filter, { before, after, limit });
 	const terms = parseSearchTerms(text.slice(0, MAX_QUERY_LENGTH));
 	if (terms.length === 0) return [];
 
 	await updateIndex(journal);
-	const [firstKey, lastKey] = getPageRange(filter, { before });
+	const [firstKey, lastKey] = getPageRange(filter, { before, after });
 	// Drivers bind numbers as REAL, and FTS5 only seeks on INTEGER rowid bounds.
 	const matchingKeys = sql`
 		select rowid from ${entrySearch}
 		where ${entrySearch} match ${toMatchExpression(terms, filter)}
 			and rowid between cast(${firstKey} as integer) and cast(${lastKey} as integer)
-		order by rowid desc limit ${limit}`;
+		order by rowid ${after === undefined ? sql`desc` : sql`asc`} limit ${limit}`;
 	const rows = await journal.database.orm
 		.select({ ...LIST_COLUMNS, plainText: entryPlainTexts.text })
 		.from(entries)
