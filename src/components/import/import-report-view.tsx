@@ -54,12 +54,13 @@ export function ImportReportView({ report }: { readonly report: ImportReport }) 
 			/>
 			<View className="flex-row flex-wrap gap-2">
 				<Button label="Open journal" className="w-full" onPress={openTimeline} />
-				{loggedImport && (
+				{report.addedCount > 0 && (
 					<Button
 						label="Undo import"
 						variant="secondary"
 						className="grow"
-						onPress={() => confirmUndo(journal, loggedImport)}
+						isDisabled={!loggedImport}
+						onPress={() => loggedImport && confirmUndo(journal, loggedImport)}
 					/>
 				)}
 				<Button

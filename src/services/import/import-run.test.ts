@@ -30,7 +30,7 @@ import { LOGGED_IMPORTS } from './import-log';
 import { runImport } from './import-run';
 import { undoImport } from './undo-import';
 
-const LARGE_EXPORT = { 'J.json': formatDayOneJson(createDayOneEntries(250)) };
+const LARGE_EXPORT = { 'J.json': formatDayOneJson(createDayOneEntries(550)) };
 
 async function createZippedExport() {
 	return { 'a.zip': await createZip(await createDayOneExport()) };
@@ -108,15 +108,15 @@ it('stops when cancelled, and a second run adds the rest', async () => {
 	const report = await runImport(library, await planFiles(library, LARGE_EXPORT), {
 		sourceName: 'J.json',
 		signal: controller.signal,
-		onProgress: ({ completedCount }) => completedCount === 130 && controller.abort(),
+		onProgress: ({ completedCount }) => completedCount === 430 && controller.abort(),
 	});
-	expect(report).toMatchObject({ outcome: 'cancelled', addedCount: 130 });
+	expect(report).toMatchObject({ outcome: 'cancelled', addedCount: 430 });
 	expect(await importFileTree(library, LARGE_EXPORT)).toMatchObject({
 		addedCount: 120,
-		existingCount: 130,
+		existingCount: 430,
 	});
 	expect((await undoLastImport(library)).removedCount).toBe(120);
-	expect((await undoLastImport(library)).removedCount).toBe(130);
+	expect((await undoLastImport(library)).removedCount).toBe(430);
 });
 
 it('stops when storage is full, and leaves no entry without its photos', async () => {
@@ -137,7 +137,7 @@ it('writes nothing once the journal has been erased', async () => {
 	const library = await openTestLibrary();
 	const report = await runImport(library, await planFiles(library, LARGE_EXPORT), {
 		sourceName: 'J.json',
-		onProgress: ({ completedCount }) => completedCount === 130 && eraseJournal(library.journal),
+		onProgress: ({ completedCount }) => completedCount === 430 && eraseJournal(library.journal),
 	});
 	expect(report.outcome).toBe('cancelled');
 	expect(await listAllEntries(library)).toEqual([]);

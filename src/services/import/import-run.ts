@@ -15,8 +15,8 @@ import { ImportError } from './import-error';
 import { type ImportIdentity, logAddedEntries } from './import-log';
 import type { ImportPreview, ImportReport, ImportTotals, SourceFile } from './types';
 
-/** Records for each transaction. */
-export const BATCH_SIZE = 100;
+/** Records for each transaction. Each commit has a large fixed cost in a browser. */
+const BATCH_SIZE = 400;
 /** The database's bytes for each character of text, with its derived tables and search index. */
 export const STORED_BYTES_PER_CHARACTER = 4;
 

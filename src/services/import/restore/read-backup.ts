@@ -16,9 +16,10 @@ import {
 } from '../../backup/backup-format';
 import { createFileIndex, getBaseName } from '../file-index';
 import { ImportError, SourceRefusedError } from '../import-error';
-import { BATCH_SIZE } from '../import-run';
 import { parseJson, readText } from '../source-files';
 import type { ImportWarning, SourceFile } from '../types';
+
+const PAGE_SIZE = 100;
 
 export interface Backup {
 	readonly manifest: Manifest;
@@ -87,7 +88,7 @@ export async function* iterateRecordPages(
 			});
 			return [];
 		});
-		for (const page of chunk([...values.entries()], BATCH_SIZE)) {
+		for (const page of chunk([...values.entries()], PAGE_SIZE)) {
 			await passCheckpoint();
 			yield page.flatMap(([index, value]) => {
 				const record = backupRecordSchema.safeParse(value).data;
