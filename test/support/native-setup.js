@@ -48,3 +48,10 @@ require('react-native').Dimensions.set({
 	window: { width: 390, height: 844, scale: 3, fontScale: 1 },
 });
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
+// react-query's five-minute cache timers would keep Jest from exiting.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+	setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+	clearTimeout: (timer) => clearTimeout(timer),
+	setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+	clearInterval: (timer) => clearInterval(timer),
+});
