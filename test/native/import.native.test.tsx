@@ -44,13 +44,15 @@ it('imports a picked zip and removes the picker’s copy', async () => {
 	getDocumentAsync.mockResolvedValue({ assets: [{ name: 'Export.zip', uri: file.uri }] });
 	jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(2e9);
 
+	// The route would hide the cause if one of the importers' libraries failed to load.
+	await import('@/components/import/import-page');
 	const journal = await renderNativeApp({ url: '/settings/import' });
 	await pressControl('Choose file');
 	await screen.findByText('0.1 MB of 2 GB free');
 	await pressControl('Import');
 	await screen.findByText('2 entries imported');
 
-	expect((await listEntryPage(journal)).items.map(({ preview }) => preview)).toEqual([
+	expect((await listEntryPage(journal)).map(({ preview }) => preview)).toEqual([
 		'東京',
 		'From Journey',
 	]);
