@@ -1,10 +1,13 @@
+const { BLOCKED_PERMISSIONS } = require('./app.permissions');
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.yestern.journal';
 const LIGHT_BACKGROUND = '#f5f5f5';
 const DARK_BACKGROUND = '#09090b';
 const MOTION_PERMISSION = 'Yestern adds your steps and activity to the entries you write.';
-const { GOOGLE_MAPS_API_KEY } = process.env;
+const PHOTOS_PERMISSION =
+	'Yestern adds the photos that you choose, or your newest one when you ask on your watch, to your entries.';
+const { APPLE_TEAM_ID, GOOGLE_MAPS_API_KEY } = process.env;
 
 /**
  * Builds the Expo config of the app or of `dev/`.
@@ -21,6 +24,7 @@ exports.createAppConfig = (root) => ({
 	orientation: 'portrait',
 	userInterfaceStyle: 'automatic',
 	ios: {
+		appleTeamId: APPLE_TEAM_ID,
 		bundleIdentifier: APPLICATION_ID,
 		supportsTablet: true,
 	},
@@ -35,7 +39,7 @@ exports.createAppConfig = (root) => ({
 		},
 		// Without it, reminders on Android 12 and later are inexact.
 		permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-		blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+		blockedPermissions: BLOCKED_PERMISSIONS,
 	},
 	web: { output: 'single', favicon: `${root}/assets/favicon.png` },
 	extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
@@ -73,7 +77,7 @@ exports.createAppConfig = (root) => ({
 		[
 			'expo-image-picker',
 			{
-				photosPermission: 'Yestern adds the photos that you choose to your entries.',
+				photosPermission: PHOTOS_PERMISSION,
 				cameraPermission: 'Yestern uses the camera when you take a photo for an entry.',
 				microphonePermission: false,
 			},
@@ -83,6 +87,15 @@ exports.createAppConfig = (root) => ({
 			{ faceIDPermission: 'Yestern uses Face ID to unlock your journal.' },
 		],
 		['expo-notifications', { icon: `${root}/assets/mark-light.png`, color: '#18181b' }],
+		[
+			'expo-media-library',
+			{
+				photosPermission: PHOTOS_PERMISSION,
+				savePhotosPermission: false,
+				granularPermissions: [],
+			},
+		],
+		['@bacons/apple-targets', { root: `${root}/targets` }],
 		'expo-font',
 		'expo-localization',
 	],

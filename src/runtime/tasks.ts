@@ -11,6 +11,7 @@ import { startQueryInvalidation } from './query-invalidation';
 import { startReminderScheduling } from './reminder-scheduling';
 import { startSyncTask } from './sync-task';
 import type { RuntimeTask } from './types';
+import { startWatchTask } from './watch-task';
 
 /** Started in this order. */
 export const RUNTIME_TASKS: readonly RuntimeTask[] = [
@@ -24,5 +25,6 @@ export const RUNTIME_TASKS: readonly RuntimeTask[] = [
 	startAppUpdates,
 	startContextCompletion,
 	startPhotoTasks,
+	startWatchTask,
 	startExportCleanup,
 ];

@@ -11,6 +11,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('expo-sensors', () => ({ Pedometer: {} }));
 jest.mock('expo-notifications', () => ({}));
+jest.mock('expo-media-library', () => ({}));
+jest.mock('react-native-watch-connectivity', () => ({
+	watchEvents: { addListener: () => () => undefined },
+	updateApplicationContext: () => undefined,
+}));
 jest.mock('@lodev09/react-native-true-sheet', () =>
 	require('@lodev09/react-native-true-sheet/mock'),
 );

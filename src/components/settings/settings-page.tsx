@@ -16,6 +16,7 @@ import { RemindersSettingsRow } from '../reminders/reminders-settings-row';
 import { ListRow } from '../ui/list-row';
 import { RowGroup } from '../ui/row-group';
 import { Text } from '../ui/text';
+import { WatchSettingsRow } from '../watch/watch-settings-row';
 
 export function SettingsPage() {
 	const { fontFamily, fontSize } = usePreferenceStore();
@@ -38,6 +39,7 @@ export function SettingsPage() {
 				<PhotoSettingsRow />
 				<RemindersSettingsRow />
 				<PromptSettingsRow />
+				<WatchSettingsRow />
 			</RowGroup>
 			<PrivacySettings />
 			<DataSection />

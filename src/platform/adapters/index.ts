@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { appVisibility } from '../app-visibility';
 import { biometrics } from '../biometrics';
+import { cameraRoll } from '../camera-roll';
 import { startCrashReporter } from '../crash-reporter';
 import { appUpdater } from '../app-updater';
 import { aesGcm } from '../aes-gcm';
@@ -17,11 +18,13 @@ import { photoFiles } from '../photo-files';
 import { photoPicker } from '../photo-picker';
 import { secretStore } from '../secret-store';
 import { sqliteDriver } from '../sqlite';
+import { watchTransport } from '../watch-transport';
 import type { Adapters } from './types';
 
 export const deviceAdapters: Adapters = {
 	appVisibility,
 	biometrics,
+	cameraRoll,
 	crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
 	appUpdater,
 	aesGcm,
@@ -40,4 +43,5 @@ export const deviceAdapters: Adapters = {
 	pushGateway: null,
 	secretStore,
 	sqliteDriver,
+	watchTransport,
 };

@@ -1,5 +1,6 @@
 import type { AppVisibility } from '../app-visibility/types';
 import type { Biometrics } from '../biometrics/types';
+import type { CameraRoll } from '../camera-roll/types';
 import type { CrashReporter } from '../crash-reporter/types';
 import type { AppUpdater } from '../app-updater/types';
 import type { AesGcm } from '../aes-gcm/types';
@@ -16,11 +17,13 @@ import type { PhotoPicker } from '../photo-picker/types';
 import type { PushGateway } from '../push-gateway/types';
 import type { SecretStore } from '../secret-store/types';
 import type { SqliteDriver } from '../sqlite/types';
+import type { WatchTransport } from '../watch-transport/types';
 
 /** The device capabilities that an entry point hands to `Root`. */
 export interface Adapters {
 	readonly appVisibility: AppVisibility;
 	readonly biometrics: Biometrics | null;
+	readonly cameraRoll: CameraRoll | null;
 	readonly crashReporter: CrashReporter | null;
 	readonly appUpdater: AppUpdater | null;
 	readonly aesGcm: AesGcm;
@@ -40,4 +43,5 @@ export interface Adapters {
 	readonly pushGateway: PushGateway | null;
 	readonly secretStore: SecretStore;
 	readonly sqliteDriver: SqliteDriver;
+	readonly watchTransport: WatchTransport | null;
 }
