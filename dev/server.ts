@@ -9,8 +9,10 @@ import { CONNECTION_OPTIONS } from '../server/db/pool';
 import { createLogger, getErrorCode } from '../server/logger';
 import { createSmtpMailer } from '../server/services/mailer';
 import type { Mailer } from '../server/services/mailer';
+import { type OutboundNetwork, systemNetwork } from '../server/services/publishing/public-fetch';
 import { startServer } from '../server/start-server';
 import type { RunningServer } from '../server/start-server';
+import { FAKE_MASTODON_DOMAIN } from './fake-mastodon';
 import { seedTestAccount } from './test-account';
 
 export const DATABASE_URL =
@@ -59,7 +61,20 @@ function redirectLinks(mailer: Mailer, { apiUrl, appUrl }: DevServerUrls): Maile
 	};
 }
 
-export async function startDevServer(urls: DevServerUrls): Promise<RunningServer> {
+function routeToFakeMastodon(fakeNetwork: OutboundNetwork): OutboundNetwork {
+	const getNetwork = (hostname: string) =>
+		hostname === FAKE_MASTODON_DOMAIN ? fakeNetwork : systemNetwork;
+	return {
+		resolveHost: (hostname) => getNetwork(hostname).resolveHost(hostname),
+		openConnection: (hostname, addresses) =>
+			getNetwork(hostname).openConnection(hostname, addresses),
+	};
+}
+
+export async function startDevServer(
+	urls: DevServerUrls,
+	fakeNetwork: OutboundNetwork,
+): Promise<RunningServer> {
 	const { hostname, port } = new URL(urls.apiUrl);
 	const emptyDirectory = path.join(__dirname, '.data/web');
 	await mkdir(emptyDirectory, { recursive: true });
@@ -79,6 +94,7 @@ export async function startDevServer(urls: DevServerUrls): Promise<RunningServer
 	const logStream = pretty({ messageFormat: '[api] {msg}', ignore: 'reqId', singleLine: true });
 	const server = await startServer(config, {
 		logger: createLogger(config.logLevel, logStream),
+		outboundNetwork: routeToFakeMastodon(fakeNetwork),
 		mailer: redirectLinks(createSmtpMailer(config.smtpUrl, config.mailFrom), urls),
 	});
 	await seedTestAccount(server.context);

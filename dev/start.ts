@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import getPort from 'get-port';
 
 import { getErrorCode } from '../server/logger';
+import { startFakeMastodon } from './fake-mastodon';
 import { createMissingDatabase, DATABASE_URL, startDevServer } from './server';
 import { TEST_LOGIN } from './test-account';
 
@@ -27,15 +28,21 @@ async function startBackend(appUrl: string, apiUrl: string) {
 	const { MailDev } = await import('maildev');
 	const mailbox = new MailDev({ smtp, web, ip: LOOPBACK, webIp: LOOPBACK, silent: true });
 	await mailbox.start();
-	const server = await startDevServer({ apiUrl, appUrl, smtpUrl: `smtp://${LOOPBACK}:${smtp}` });
+	const mastodon = await startFakeMastodon(await getPort({ port: 3100, host: LOOPBACK }));
+	const server = await startDevServer(
+		{ apiUrl, appUrl, smtpUrl: `smtp://${LOOPBACK}:${smtp}` },
+		mastodon.network,
+	);
 	return {
 		summary: [
 			`API         ${apiUrl}`,
 			`Mailbox     http://${LOOPBACK}:${web}`,
+			`Mastodon    ${mastodon.url}`,
 			`Test login  ${TEST_LOGIN.email} / ${TEST_LOGIN.password}`,
 		],
 		async stop() {
 			await server.close();
+			await mastodon.close();
 			await mailbox.stop();
 		},
 	};

@@ -3,6 +3,7 @@ import { isSignedIn, useAccountStore } from '@/stores/account-store';
 import { formatCount } from '@/utils/format-number';
 
 import { listLocalOnlyPhotos } from './local-only-photos';
+import { listUnsentRemovals } from './sharing-task';
 import type { Runtime } from './types';
 
 /**
@@ -27,7 +28,12 @@ const listEncryptionKey: LocalOnlyDataSource = async () =>
 			]
 		: [];
 
-const SOURCES: readonly LocalOnlyDataSource[] = [listLocalOnlyEntries, listLocalOnlyPhotos, listEncryptionKey];
+const SOURCES: readonly LocalOnlyDataSource[] = [
+	listLocalOnlyEntries,
+	listLocalOnlyPhotos,
+	listUnsentRemovals,
+	listEncryptionKey,
+];
 
 export async function listLocalOnlyData(runtime: Runtime): Promise<string[]> {
 	const hasSession = isSignedIn(useAccountStore.getState());

@@ -9,6 +9,7 @@ import { startPhotoTasks } from './photos';
 import { startPreferenceLoading } from './preference-loading';
 import { startQueryInvalidation } from './query-invalidation';
 import { startReminderScheduling } from './reminder-scheduling';
+import { startSharingTask } from './sharing-task';
 import { startSyncTask } from './sync-task';
 import type { RuntimeTask } from './types';
 import { startWatchTask } from './watch-task';
@@ -24,6 +25,7 @@ export const RUNTIME_TASKS: readonly RuntimeTask[] = [
 	({ journal }) => startIdleIndexing(journal),
 	startAppUpdates,
 	startContextCompletion,
+	startSharingTask,
 	startPhotoTasks,
 	startWatchTask,
 	startExportCleanup,

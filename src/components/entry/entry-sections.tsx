@@ -5,6 +5,7 @@ import type { Entry } from '@/types/entry';
 import { EntryContextCard } from '../context/entry-context-card';
 import { EntryGallery } from '../photo/entry-photos';
 import { ConflictBanner } from '../conflict/conflict-banner';
+import { EntrySharing } from '../publishing/entry-sharing';
 import { EntryBody } from './entry-body';
 import { EntryTags } from './entry-tags';
 import { TrashNotice } from './trash-notice';
@@ -21,6 +22,7 @@ export function EntrySections({ entry }: { readonly entry: Entry }) {
 			<EntryGallery entry={entry} />
 			<EntryTags entry={entry} />
 			<EntryContextCard entry={entry} />
+			<EntrySharing entry={entry} />
 		</>
 	);
 }

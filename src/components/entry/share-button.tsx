@@ -9,6 +9,7 @@ import type { Entry } from '@/types/entry';
 import { replacePhotosWithCaptions } from '@common/markdown/photo-references';
 
 import { useSendActions } from '../export/use-send-actions';
+import { usePublishSheet } from '../publishing/use-publish-sheet';
 import { IconButton } from '../ui/icon-button';
 import { type MenuAction, MenuSheet } from '../ui/menu-sheet';
 import { copyText } from './copy-text';
@@ -28,7 +29,9 @@ function listTextActions(entry: Entry): MenuAction[] {
 export function ShareButton({ entry }: { readonly entry: Entry }) {
 	const [isOpen, setIsOpen] = useState(false);
 	const sendActions = useSendActions([entry.id]);
+	const publishing = usePublishSheet(entry);
 	const actions: MenuAction[] = [
+		...publishing.menuActions,
 		...listTextActions(entry),
 		sendActions.email,
 		sendActions.print,
@@ -43,6 +46,7 @@ export function ShareButton({ entry }: { readonly entry: Entry }) {
 				isOpen={isOpen}
 				onClose={() => setIsOpen(false)}
 			/>
+			{publishing.sheet}
 		</>
 	);
 }

@@ -12,6 +12,7 @@ import { Page } from '../layout/page';
 import { PrivacySettings } from '../lock/privacy-settings';
 import { PhotoSettingsRow } from '../photo/photo-settings-row';
 import { PromptSettingsRow } from '../prompts/prompt-settings-row';
+import { SharingSettings } from '../publishing/sharing-settings';
 import { RemindersSettingsRow } from '../reminders/reminders-settings-row';
 import { ListRow } from '../ui/list-row';
 import { RowGroup } from '../ui/row-group';
@@ -42,6 +43,7 @@ export function SettingsPage() {
 				<WatchSettingsRow />
 			</RowGroup>
 			<PrivacySettings />
+			<SharingSettings />
 			<DataSection />
 			<Text variant="caption" className="text-center">
 				Yestern {Constants.expoConfig?.version}

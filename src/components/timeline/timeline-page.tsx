@@ -12,6 +12,7 @@ import { Page } from '../layout/page';
 import { QuickPhotoButton } from '../photo/quick-photo-button';
 import { UploadFailureNotice } from '../photo/upload-failure';
 import { PromptCard } from '../prompts/prompt-card';
+import { DelayedRemovalNotice } from '../publishing/delayed-removal-notice';
 import { SyncBanner } from '../sync/sync-banner';
 import { JournalSyncGlyph } from '../sync/sync-glyph';
 import { IconButton } from '../ui/icon-button';
@@ -49,6 +50,7 @@ export function TimelinePage() {
 			}
 		>
 			<UploadFailureNotice className="mx-4 mb-2" />
+			<DelayedRemovalNotice className="mx-4 mb-2" />
 			<SyncBanner className="px-4 pb-2" />
 			<EntryList
 				query={query}
