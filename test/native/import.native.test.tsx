@@ -44,7 +44,7 @@ it('imports a picked zip and removes the picker’s copy', async () => {
 	getDocumentAsync.mockResolvedValue({ assets: [{ name: 'Export.zip', uri: file.uri }] });
 	jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(2e9);
 
-	// The route would hide the cause if one of the importers' libraries failed to load.
+	// Before the app, whose own use of @exodus/bytes would load it with Node's Buffer in sight.
 	await import('@/components/import/import-page');
 	const journal = await renderNativeApp({ url: '/settings/import' });
 	await pressControl('Choose file');

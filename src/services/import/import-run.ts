@@ -15,7 +15,7 @@ import { ImportError } from './import-error';
 import { type ImportIdentity, logAddedEntries } from './import-log';
 import type { ImportPreview, ImportReport, ImportTotals, SourceFile } from './types';
 
-/** Records for each transaction. Each commit has a large fixed cost in a browser. */
+/** Records for each transaction. */
 const BATCH_SIZE = 400;
 /** The database's bytes for each character of text, with its derived tables and search index. */
 export const STORED_BYTES_PER_CHARACTER = 4;
