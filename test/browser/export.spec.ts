@@ -11,9 +11,10 @@ import { BACKUP_PROMPT_TIME } from '@/services/export/backup-status';
 import { DAY_MS } from '@common/time-zone';
 
 import { expect, getButton, getEntryRows, openApp, test } from '../support/browser';
+import { leaveAndReturn, setPasscode } from '../support/browser-lock';
 import { installPhotoFiles } from '../support/browser-photo-files';
 import { addTestEntry, toEntryDate } from '../support/journal';
-import { interceptPrintDialog, readPdfPages, saveAsPdf } from '../support/pdf';
+import { interceptPrintDialog, readPdfPages, saveAsPdf, waitForPrintDialog } from '../support/pdf';
 import { createTestImage, LISBON_EXIF } from '../support/photos';
 
 const photo = { id: randomUUID(), width: 80, height: 120, exif: {} };
@@ -122,6 +123,31 @@ test('hand-picked entries are printed and emailed, with an upright photo that ha
 
 	await page.keyboard.press('Escape');
 	await expect(page.getByText('2 selected')).toBeHidden();
+});
+
+test('locking removes a printed entry from the page', async ({ page, seedJournal }) => {
+	await seedJournal((journal) => addTestEntry(journal, 'Private words'));
+	await setPasscode(page);
+	await page.getByRole('radio', { name: 'Immediately' }).click();
+	await expect(page.getByRole('radio', { name: 'Immediately' })).toBeChecked();
+	await pressButtons(page, 'Back', 'Back');
+	await getEntryRows(page).click();
+	await pressButtons(page, 'Share', 'Print');
+	await waitForPrintDialog(page);
+	// Time away behind a dialog has a grace period, so the clock moves on while the page is hidden.
+	await page.evaluate(() => {
+		const returnTime = Date.now() + 3_600_000;
+		window.addEventListener(
+			'visibilitychange',
+			() => {
+				if (document.visibilityState === 'visible') Date.now = () => returnTime;
+			},
+			{ capture: true },
+		);
+	});
+	await leaveAndReturn(page);
+	await expect(page.getByRole('heading', { name: 'Locked' })).toBeVisible();
+	await expect(page.locator('iframe')).toHaveCount(0);
 });
 
 test('501 entries make two numbered parts', async ({ page, seedJournal }) => {

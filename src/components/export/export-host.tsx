@@ -2,6 +2,7 @@ import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { twJoin } from 'tailwind-merge';
 
 import { useRuntime } from '@/hooks/use-runtime';
 import { deliverDueOutput, runExportJob } from '@/runtime/export/export-job';
@@ -47,7 +48,11 @@ function FloatingJob({ job }: { readonly job: ExportJob }) {
 	if (isOnExportPage) return null;
 	return (
 		<View
-			className="absolute inset-x-4 items-center"
+			// A running job leaves the floating buttons free.
+			className={twJoin(
+				'absolute start-4 items-center',
+				job.status.name === 'running' ? 'end-24' : 'end-4',
+			)}
 			style={{ bottom: bottom + BOTTOM_OFFSET, pointerEvents: 'box-none' }}
 		>
 			<View className="w-full max-w-md rounded-3xl border border-border bg-surface shadow-overlay">

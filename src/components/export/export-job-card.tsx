@@ -1,15 +1,18 @@
+import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useRuntime } from '@/hooks/use-runtime';
 import { deliverOutput, dismissExportJob } from '@/runtime/export/export-job';
-import type { ExportJob, ExportKind, ExportResult } from '@/stores/export-store';
+import type { ExportJob, ExportKind, ExportOutput, ExportResult } from '@/stores/export-store';
 import { formatLocalDay } from '@/utils/format-date';
 import { formatCount } from '@/utils/format-number';
 
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
+import { Icon } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
 import { Notice } from '../ui/notice';
 import { ProgressBar } from '../ui/progress-bar';
@@ -45,11 +48,27 @@ function MissingPhotosRow({ missingPhotoDays }: Pick<ExportResult, 'missingPhoto
 	);
 }
 
-function ResultCard({ outputs, missingPhotoDays, instructions }: ExportResult) {
+/** A tick marks the outputs that were opened, since a long journal has many parts. */
+function OutputRow({ output }: { readonly output: ExportOutput }) {
 	const runtime = useRuntime();
+	const [isOpened, setIsOpened] = useState(false);
+	return (
+		<>
+			<View className="mx-4 h-px bg-border" />
+			<ListRow
+				title={output.title}
+				description={output.description}
+				trailing={isOpened ? <Icon icon={Check} size={18} /> : undefined}
+				onPress={() => void deliverOutput(runtime, output).then(setIsOpened)}
+			/>
+		</>
+	);
+}
+
+function ResultCard({ outputs, missingPhotoDays, instructions }: ExportResult) {
 	return (
 		<Card testID="export-result" className="p-0 pb-1">
-			<View className="flex-row items-center gap-3 px-4 pt-4 pb-1">
+			<View className="flex-row items-center gap-3 p-4">
 				<View role="status" className="flex-1">
 					<Text variant="subheading">Ready</Text>
 					{instructions ? <Text variant="detail">{instructions}</Text> : null}
@@ -61,12 +80,7 @@ function ResultCard({ outputs, missingPhotoDays, instructions }: ExportResult) {
 					<MissingPhotosRow missingPhotoDays={missingPhotoDays} />
 				)}
 				{outputs.map((output) => (
-					<ListRow
-						key={output.title}
-						title={output.title}
-						description={output.description}
-						onPress={() => void deliverOutput(runtime, output)}
-					/>
+					<OutputRow key={output.title} output={output} />
 				))}
 			</ScrollView>
 		</Card>

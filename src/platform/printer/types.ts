@@ -15,8 +15,8 @@ export interface PrintRequest {
 export interface PrintableDocument {
 	/** Null in a browser, where only the print dialog can make a PDF. */
 	readonly pdfFile: OutputAddress | null;
-	/** Also resolves when the writer cancels. */
-	openPrintDialog(): Promise<void>;
+	/** Also resolves when the writer cancels. `signal` takes the document out of a browser's page. */
+	openPrintDialog(signal?: AbortSignal): Promise<void>;
 }
 
 export interface Printer {

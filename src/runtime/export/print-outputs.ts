@@ -8,10 +8,18 @@ import {
 	type VolumeOptions,
 } from '@/services/export/print-volumes';
 import type { ExportResult } from '@/stores/export-store';
+import { useLockStore } from '@/stores/lock-store';
 
 import type { JobContext } from './job-context';
 
 export type PreparedVolume = PrintableDocument & Omit<PrintVolume, 'html'>;
+
+/** A locked journal must leave no entry text in the page, and a browser prints from a frame in it. */
+async function printUntilLocked({ openPrintDialog }: PrintableDocument): Promise<void> {
+	const controller = new AbortController();
+	const stopListening = useLockStore.subscribe(({ isLocked }) => isLocked && controller.abort());
+	await openPrintDialog(controller.signal).finally(stopListening);
+}
 
 export async function* prepareVolumes(
 	context: JobContext,
@@ -37,7 +45,8 @@ export async function* prepareVolumes(
 			baseName: volume.baseName,
 			hasTitlePage: options.hasTitlePage,
 		};
-		yield { ...volume, ...(await printer.prepareDocument(request)) };
+		const printable = await printer.prepareDocument(request);
+		yield { ...volume, ...printable, openPrintDialog: () => printUntilLocked(printable) };
 	}
 }
 

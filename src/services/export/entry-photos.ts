@@ -4,11 +4,18 @@ import { sumBy } from 'es-toolkit/math';
 import type { Entry } from '@/types/entry';
 import type { ResolvedPhoto } from '@common/markdown/html';
 
-import type { ExportSource, OutgoingPhoto } from './export-source';
+import { type ExportSource, iterateEntries, type OutgoingPhoto } from './export-source';
 
 /** At least 200 dpi at the width of the printed text. */
 const MAX_PHOTO_EDGE = 1280;
 const MIN_PHOTO_EDGE = 160;
+/** Most entries have one photo, so the codec only runs in parallel across entries. */
+const LOOKAHEAD_ENTRY_COUNT = 3;
+
+interface EntryWithPhotos {
+	readonly entry: Entry;
+	readonly photos: ReadonlyMap<string, OutgoingPhoto>;
+}
 
 /** Renders the available photos of `entry` by id, smaller where they would exceed `maxBytes` together. */
 export async function renderEntryPhotos(
@@ -27,6 +34,25 @@ export async function renderEntryPhotos(
 		const byteCount = sumBy(photos, ([, { bytes }]) => bytes.length);
 		if (byteCount <= maxBytes || maxEdge <= MIN_PHOTO_EDGE) return new Map(photos);
 	}
+}
+
+/** Yields each entry in order with its rendered photos, while those of the next entries render. */
+export async function* iterateEntriesWithPhotos(
+	source: ExportSource,
+	maxBytes: number,
+): AsyncGenerator<EntryWithPhotos> {
+	const queue: Promise<EntryWithPhotos>[] = [];
+	for await (const entry of iterateEntries(source)) {
+		const rendering = renderEntryPhotos(source, entry, maxBytes).then((photos) => ({
+			entry,
+			photos,
+		}));
+		// A rejection is reported when its turn comes, and is not unhandled before that.
+		rendering.catch(() => undefined);
+		const oldest = queue.push(rendering) > LOOKAHEAD_ENTRY_COUNT && queue.shift();
+		if (oldest) yield await oldest;
+	}
+	for (const rendering of queue) yield await rendering;
 }
 
 /** A print engine or a recipient cannot read the app's files, so the bytes go into the address. */

@@ -3,14 +3,8 @@ import { renderEntryHtml } from '@common/document/entry-html';
 import { renderHtmlDocument, renderTitlePage } from '@common/document/html-document';
 import { renderStylesheet } from '@common/document/stylesheet';
 
-import { embedPhoto, renderEntryPhotos } from './entry-photos';
-import {
-	type EntryDay,
-	type ExportSource,
-	formatBaseName,
-	iterateEntries,
-	toDocumentEntry,
-} from './export-source';
+import { embedPhoto, iterateEntriesWithPhotos } from './entry-photos';
+import { type EntryDay, type ExportSource, formatBaseName, toDocumentEntry } from './export-source';
 import { MAX_ENTRIES_PER_VOLUME } from './limits';
 
 /** Reserved for the document's head and title page. */
@@ -85,8 +79,10 @@ export async function* renderPrintVolumes(
 	const articles: Article[] = [];
 	let byteCount = 0;
 	let volumeCount = 0;
-	for await (const entry of iterateEntries(source)) {
-		const photos = await renderEntryPhotos(source, entry, capacity * PHOTO_BYTES_RATIO);
+	for await (const { entry, photos } of iterateEntriesWithPhotos(
+		source,
+		capacity * PHOTO_BYTES_RATIO,
+	)) {
 		const html = renderEntryHtml(toDocumentEntry(entry, audience), {
 			locale,
 			idPrefix: `${volumeCount}-${articles.length}`,
