@@ -56,7 +56,7 @@ it('delivers the actions made while the phone was unreachable, and lists them in
 
 	link.setReachability(true);
 	await pollState(selectTexts).toEqual([
-		'Photo',
+		'A photo',
 		'Went for a walk.',
 		'Herons on the weir.',
 		'Checked in.',

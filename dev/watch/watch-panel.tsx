@@ -14,8 +14,9 @@ import { useToday } from '@/hooks/use-today';
 import { formatLocalDay } from '@/utils/format-date';
 
 import { fakeWatch, usePanelStore } from './watch-environment';
-import { WATCH_FOREGROUND, WatchCaption } from './watch-parts';
+import { WatchCaption } from './watch-parts';
 import { WATCH_VIEWS, type WatchRoute } from './watch-screens';
+import { styles, WATCH_COLORS } from './watch-styles';
 
 const FAULT_SWITCHES = [
 	{ name: 'isPhoneUnreachable', label: 'Phone unreachable' },
@@ -23,7 +24,6 @@ const FAULT_SWITCHES = [
 	{ name: 'isPhotoAccessDenied', label: 'Photo access refused' },
 ] as const;
 
-/** The size of a 46 mm watch's display, in points. */
 function WatchDisplay() {
 	const [route, setRoute] = useState<WatchRoute>('Home');
 	const { notice } = useStore(fakeWatch.store);
@@ -31,24 +31,24 @@ function WatchDisplay() {
 	const RouteView = WATCH_VIEWS[route];
 	const isHome = route === 'Home';
 	return (
-		<View className="h-[248px] overflow-hidden rounded-[40px] border-2 border-[#52525b] bg-black shadow-overlay">
-			<View className="flex-row items-center gap-1 px-4 pt-4 pb-1">
-				{!isHome && (
-					<Touchable aria-label="Back" hitSlop={12} onPress={() => setRoute('Home')}>
-						<ChevronLeft aria-hidden size={24} color={WATCH_FOREGROUND} />
-					</Touchable>
-				)}
-				<Text variant="subheading" className="text-[#fafafa]">
-					{isHome ? formatLocalDay(today, 'monthDay') : route}
-				</Text>
-			</View>
-			{isHome && notice && (
-				<View role="status" className="px-4 pb-1">
-					<WatchCaption>{notice}</WatchCaption>
+		<View style={styles.display}>
+			<View style={styles.header}>
+				<View style={styles.titleRow}>
+					{!isHome && (
+						<Touchable aria-label="Back" hitSlop={12} onPress={() => setRoute('Home')}>
+							<ChevronLeft aria-hidden size={24} color={WATCH_COLORS.foreground} />
+						</Touchable>
+					)}
+					<Text variant="subheading" style={styles.title}>
+						{isHome ? formatLocalDay(today, 'monthDay') : route}
+					</Text>
 				</View>
-			)}
+				<View role="status">
+					{isHome && notice && <WatchCaption>{notice}</WatchCaption>}
+				</View>
+			</View>
 			<ScrollView key={route} tabIndex={0} showsVerticalScrollIndicator={false}>
-				<View className="gap-1.5 px-2.5 pt-1 pb-6">
+				<View style={styles.list}>
 					<RouteView onNavigate={setRoute} />
 				</View>
 			</ScrollView>
@@ -67,26 +67,28 @@ export function WatchPanel() {
 				tone="muted"
 				label="Watch panel"
 				aria-expanded={panel.isOpen}
-				className="absolute start-2 bottom-safe-offset-14"
+				style={styles.toggle}
 				onPress={() => usePanelStore.setState({ isOpen: !panel.isOpen })}
 			/>
 			{panel.isOpen && (
 				<View
 					testID="watch-panel"
-					className={`absolute bottom-safe-offset-28 w-[208px] gap-2 ${isWide ? 'end-6' : 'start-2'}`}
+					style={[styles.panel, isWide ? { end: 24 } : { start: 8 }]}
 				>
 					<WatchDisplay />
-					<Card className="px-3 py-1 shadow-overlay">
+					<Card>
 						{FAULT_SWITCHES.map(({ name, label }) => (
 							<Touchable
 								key={name}
 								role="switch"
 								aria-label={label}
 								aria-checked={panel[name]}
-								className="min-h-10 flex-row items-center justify-between"
+								style={styles.switchRow}
 								onPress={() => usePanelStore.setState({ [name]: !panel[name] })}
 							>
-								<Text variant="caption">{label}</Text>
+								<Text variant="caption" style={styles.switchLabel}>
+									{label}
+								</Text>
 								<SwitchIndicator isOn={panel[name]} />
 							</Touchable>
 						))}

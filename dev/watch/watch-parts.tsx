@@ -1,13 +1,11 @@
-// A watch is dark in either theme, so these use the dark values of LOOK.md and not the tokens.
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { twJoin } from 'tailwind-merge';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 
-export const WATCH_FOREGROUND = '#fafafa';
+import { styles, WATCH_COLORS } from './watch-styles';
 
 interface WatchButtonProps {
 	readonly label: string;
@@ -17,18 +15,16 @@ interface WatchButtonProps {
 }
 
 export function WatchButton({ label, icon: Glyph, isPrimary, onPress }: WatchButtonProps) {
-	const color = isPrimary ? '#18181b' : WATCH_FOREGROUND;
+	const color = isPrimary ? WATCH_COLORS.inverse : WATCH_COLORS.foreground;
+	const backgroundColor = isPrimary ? WATCH_COLORS.foreground : WATCH_COLORS.control;
 	return (
 		<Touchable
 			aria-label={label}
-			className={twJoin(
-				'min-h-10 flex-row items-center gap-2 rounded-2xl px-3 py-2',
-				isPrimary ? 'bg-[#fafafa]' : 'bg-[#28282c]',
-			)}
+			style={[styles.button, { backgroundColor }]}
 			onPress={onPress}
 		>
 			{Glyph && <Glyph aria-hidden size={16} color={color} strokeWidth={1.75} />}
-			<Text variant="strong" className="flex-1 text-sm" style={{ color }}>
+			<Text variant="strong" style={[styles.text, { color }]}>
 				{label}
 			</Text>
 		</Touchable>
@@ -36,7 +32,11 @@ export function WatchButton({ label, icon: Glyph, isPrimary, onPress }: WatchBut
 }
 
 export function WatchCaption({ children }: { readonly children: ReactNode }) {
-	return <Text className="text-xs text-[#a1a1aa]">{children}</Text>;
+	return (
+		<Text variant="caption" style={styles.caption}>
+			{children}
+		</Text>
+	);
 }
 
 interface WatchCardProps {
@@ -48,12 +48,12 @@ interface WatchCardProps {
 
 export function WatchCard({ title, text, caption, children }: WatchCardProps) {
 	return (
-		<View testID="watch-card" className="gap-1 rounded-2xl bg-[#1a1a1d] p-3">
-			<Text variant="subheading" className="text-base text-[#fafafa]">
+		<View testID="watch-card" style={styles.card}>
+			<Text variant="subheading" style={styles.cardTitle}>
 				{title}
 			</Text>
 			{text ? (
-				<Text numberOfLines={4} className="text-sm text-[#fafafa]">
+				<Text numberOfLines={4} style={styles.text}>
 					{text}
 				</Text>
 			) : null}

@@ -13,6 +13,7 @@ import { formatInstant } from '@/utils/format-date';
 import { isFromOtherJournal } from './fake-watch';
 import { fakeWatch } from './watch-environment';
 import { WatchButton, WatchCaption, WatchCard } from './watch-parts';
+import { styles, WATCH_COLORS } from './watch-styles';
 
 export type WatchRoute = 'Home' | 'Dictate' | 'Quick entry' | 'Recent' | 'Waiting';
 
@@ -58,8 +59,8 @@ function DictationView({ onNavigate }: WatchViewProps) {
 				multiline
 				aria-label="Dictated text"
 				placeholder="Type what you would say"
-				placeholderTextColor="#a1a1aa"
-				className="h-28 rounded-2xl bg-[#1a1a1d] p-3 font-normal text-sm text-[#fafafa]"
+				placeholderTextColor={WATCH_COLORS.muted}
+				style={[styles.card, styles.text, styles.input]}
 				value={text}
 				onChangeText={setText}
 			/>

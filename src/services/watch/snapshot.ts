@@ -24,7 +24,7 @@ export const SNAPSHOT_VALUE_KEYS = [
 function toRecentEntry(item: EntryListItem, isTextHidden: boolean): RecentEntry {
 	const { id, createdAt, timeZone, preview, placeName, photoCount } = item;
 	if (isTextHidden) return { id, createdAt, timeZone };
-	const text = preview || (photoCount > 0 ? 'Photo' : undefined);
+	const text = preview || (photoCount > 0 ? 'A photo' : undefined);
 	return { id, createdAt, timeZone, text, placeName: placeName ?? undefined };
 }
 
