@@ -43,7 +43,8 @@ export function DeveloperMenu() {
 	};
 
 	return (
-		<View className="absolute start-2 bottom-safe-offset-2">
+		// Uniwind generates classes from src/ only.
+		<View style={{ position: 'absolute', start: 8, bottom: 88 }}>
 			<IconButton
 				icon={Wrench}
 				size={16}
