@@ -125,6 +125,9 @@ test('turning encryption on later removes the plaintext and waits for an offline
 }) => {
 	const account = await server.createAccount();
 	const secondPage = await openDevice();
+	await page.addInitScript(() =>
+		addEventListener('beforeprint', () => console.log(document.body.innerText)),
+	);
 	await Promise.all([signIn(page, account), signIn(secondPage, account)]);
 	await writeEntry(page, 'An early quokkatext');
 	await expect(getEntryRows(secondPage)).toHaveCount(1);
@@ -135,7 +138,13 @@ test('turning encryption on later removes the plaintext and waits for an offline
 	await getButton(page, 'Settings').click();
 	await getButton(page, 'Encryption').click();
 	await getButton(page, 'Turn on encryption').click();
+	const printing = page.waitForEvent('console', (message) =>
+		message.text().includes('recovery code'),
+	);
+	await getButton(page, 'Print').click();
+	const printedText = (await printing).text();
 	const oldCode = await confirmNewCode(page);
+	expect(printedText).toContain(oldCode);
 	await getButton(page, 'Replace the code').click();
 	const newCode = await confirmNewCode(page);
 	await expect(page.getByTestId('sync-status')).toContainText('All entries are synced');

@@ -1,7 +1,8 @@
+import { addGeneratedEntries } from '../../dev/generated-journal';
 import { getButton, test, writeEntry } from '../support/browser';
 import { createConflict } from '../support/conflict';
 import { captureScreen } from '../support/screenshots';
-import { submitCredentials, submitRecoveryCode } from '../support/sign-in';
+import { openAccountPage, signIn, submitCredentials, submitRecoveryCode } from '../support/sign-in';
 
 test('sign-in, encryption, account and conflict', async ({ page, server, openDevice }) => {
 	const account = await server.createAccount('writer@example.com');
@@ -52,4 +53,37 @@ test('sign-in, encryption, account and conflict', async ({ page, server, openDev
 	await captureScreen(page, 'account');
 	await getButton(page, 'Sign out').click();
 	await captureScreen(page, 'sign-out');
+});
+
+test('first sync, a damaged row and a forgotten password', async ({
+	page,
+	server,
+	seedJournal,
+	openDevice,
+}) => {
+	const account = await server.createAccount();
+	await seedJournal((journal) => addGeneratedEntries(journal, 900, { seed: 1 }));
+	let pushCount = 0;
+	await page.route('**/sync', (route) => (pushCount++ === 0 ? route.continue() : undefined));
+	await signIn(page, account);
+	await page.getByRole('progressbar', { name: 'Uploading' }).waitFor();
+	await captureScreen(page, 'sync-progress');
+
+	const userIds = [account.user.id];
+	await server.pool.query(
+		`UPDATE records SET payload = 'x' WHERE user_id = $1 AND id::text < '02'`,
+		userIds,
+	);
+	const secondPage = await openDevice();
+	await signIn(secondPage, account);
+	await server.pool.query('UPDATE sessions SET created_at = 0 WHERE user_id = $1', userIds);
+	await openAccountPage(secondPage);
+	await getButton(secondPage, 'Repair from this device').waitFor();
+	await captureScreen(secondPage, 'account-damaged');
+	await getButton(secondPage, 'Change password').click();
+	await captureScreen(secondPage, 'account-password');
+	await getButton(secondPage, 'Email me a link').click();
+	await secondPage.getByRole('heading', { name: 'Check your email' }).waitFor();
+	await secondPage.goto((await server.mailbox.waitForMail(account.email)).link);
+	await getButton(secondPage, 'New entry').waitFor();
 });

@@ -1,21 +1,17 @@
 import { eq, sql } from 'drizzle-orm';
-import { chunk } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { records } from '@/db/schema/records';
 import { compileStatement, sqlBuilder } from '@/db/statements';
 import { RequestError } from '@/errors/request-error';
-import { createTimeSlicer } from '@/utils/time-slice';
-import type { PullResponse, RecordRow } from '@common/api/sync';
+import type { RecordRow } from '@common/api/sync';
 
 import { writeDeviceValue } from '../device-values';
 import { mergeRecords } from '../record/merge';
 import { loadRecords, type RecordChange, writeRecords } from '../record/record-store';
-import { decodeRow } from './payload';
+import type { DecodedPage } from './decode-page';
 import { loadCheckpoint, type SyncSession } from './sync-session';
 import { SYNC_CHECKPOINT, type UnreadableReason } from './sync-values';
-
-const DECODE_CHUNK_SIZE = 250;
 
 const isRecord = eq(records.id, sql.placeholder('id'));
 
@@ -44,45 +40,22 @@ export const updateSyncStatus = compileStatement<{
 		.where(isRecord),
 );
 
-async function decodeRows({ cipher }: SyncSession, rows: readonly RecordRow[]) {
-	const yieldIfBusy = createTimeSlicer();
-	const decodedRows = [];
-	for (const rowChunk of chunk(rows, DECODE_CHUNK_SIZE)) {
-		if (decodedRows.length > 0) await yieldIfBusy();
-		const decoding = rowChunk.map(async (row) => ({
-			row,
-			remote: await decodeRow(cipher, row),
-		}));
-		decodedRows.push(...(await Promise.all(decoding)));
-	}
-	return decodedRows;
-}
-
 /** Merges the page that follows the cursor `since`, and stores its cursor, in one transaction. */
-export async function applyPage(
+export function applyPage(
 	session: SyncSession,
 	since: string | null,
-	page: PullResponse,
+	{ page, confirmations, decodedRows }: DecodedPage,
 ): Promise<void> {
-	const { journal, cipher, sentStates } = session;
-	const getSentJson = ({ id, writeId, payload }: RecordRow) =>
-		payload === null ? sentStates.get(writeId)?.get(id) : undefined;
-	const decodedRows = await decodeRows(
-		session,
-		page.rows.filter((row) => !getSentJson(row)),
-	);
-
-	await journal.database.write(async (transaction) => {
+	const { journal, cipher } = session;
+	return journal.database.write(async (transaction) => {
 		const checkpoint = await loadCheckpoint(session);
 		if (checkpoint.cursor !== since) throw new RequestError('cancelled');
 		const unreadableRows = new Map(Object.entries(checkpoint.unreadableRows));
 		for (const row of page.rows) {
 			unreadableRows.delete(row.id);
 			session.rejections.delete(row.id);
-			const sentJson = getSentJson(row);
-			if (sentJson)
-				transaction.add(confirmPush({ id: row.id, updatedAt: row.updatedAt, sentJson }));
 		}
+		for (const confirmation of confirmations) transaction.add(confirmPush(confirmation));
 
 		const storedRecords = await loadRecords(
 			journal,

@@ -4,6 +4,7 @@ import { type PullResponse, pullResponseSchema } from '@common/api/sync';
 
 import { reconcileKey, requireKey } from '../encryption/key-registration';
 import { applyPage } from './apply-page';
+import { decodePage } from './decode-page';
 import { loadCheckpoint, type SyncSession } from './sync-session';
 
 /**
@@ -32,16 +33,21 @@ export async function pullChanges(session: SyncSession, holdSeconds = 0): Promis
 
 	let { cursor } = await journal.database.write(() => loadCheckpoint(session));
 	let nextPage: Promise<PullResponse> | null = fetchPage(cursor, holdSeconds);
+	let storing = Promise.resolve();
 	let rowCount = 0;
 	while (nextPage) {
 		const page: PullResponse = await nextPage;
 		if (page.keyId !== null && page.keyId !== cipher?.keyId)
 			await requireKey(session, page.keyId);
 		if (page.keyId === null && cipher) await reconcileKey(session, cipher.keyId);
-		// Downloads while this page is stored. Its failure surfaces at the `await` above.
+		// While this page is decoded, the next one downloads and the previous one is stored.
+		// Their failures surface where they are awaited.
 		nextPage = page.hasMore ? fetchPage(page.cursor) : null;
 		nextPage?.catch(noop);
-		await applyPage(session, cursor, page);
+		const decodedPage = await decodePage(session, page);
+		await storing;
+		storing = applyPage(session, cursor, decodedPage);
+		storing.catch(noop);
 		cursor = page.cursor;
 		rowCount += page.rows.length;
 		if (page.hasMore && knownWriteIds.length === 0)
@@ -51,6 +57,7 @@ export async function pullChanges(session: SyncSession, holdSeconds = 0): Promis
 				totalCount: Math.max(rowCount, page.recordCount),
 			});
 	}
+	await storing;
 	for (const writeId of knownWriteIds) sentStates.delete(writeId);
 	journal.events.emit('pullFinished');
 	return rowCount;
