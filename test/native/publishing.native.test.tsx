@@ -1,15 +1,22 @@
+import { QueryClient } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { router } from 'expo-router';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform, Share } from 'react-native';
 
+import { startSharingTask } from '@/runtime/sharing-task';
 import { ACCOUNT, TOKEN_SECRET_NAME } from '@/services/account/account-values';
 import { setDeviceValue } from '@/services/device-values';
+import { eraseJournal } from '@/services/erase-journal';
+import {
+	MASTODON_REQUEST_SECRET_NAME,
+	MASTODON_TOKEN_SECRET_NAME,
+} from '@/services/publishing/sharing-values';
 import { listEntryPosts } from '@/services/publishing/social-posts';
 import { useAccountStore } from '@/stores/account-store';
 
-import { addTestEntry } from '../support/journal';
+import { addTestEntry, openTestJournal } from '../support/journal';
 import { createMemorySecretStore } from '../support/memory-secret-store';
 import { pressControl, renderNativeApp } from '../support/native';
 
@@ -117,4 +124,21 @@ test('connects in the system browser, exchanges the code once and returns to the
 	]);
 	expect(listRequests('/api/v1/statuses')).toMatchObject([{ data: { status: 'Harbour walk' } }]);
 	expect(await listEntryPosts(journal, ENTRY_ID)).toMatchObject([{ postUrl: POST_URL }]);
+});
+
+test('erasing the journal removes the Mastodon secrets', async () => {
+	const journal = await openTestJournal();
+	const secrets = new Map([
+		[MASTODON_TOKEN_SECRET_NAME, 'token'],
+		[MASTODON_REQUEST_SECRET_NAME, 'request'],
+	]);
+	const adapters = {
+		secretStore: createMemorySecretStore(secrets),
+		network: { onOnlineChange: () => jest.fn() },
+		lifecycle: { onForegroundChange: () => jest.fn() },
+	};
+	const stopTask = startSharingTask({ journal, adapters, queryClient: new QueryClient() });
+	await eraseJournal(journal);
+	stopTask();
+	expect(secrets.size).toBe(0);
 });

@@ -4,21 +4,23 @@ import { startFakeMastodon } from '../../dev/fake-mastodon';
 import { getButton, test as baseTest } from './browser';
 import { startTestServer, type TestServer } from './server';
 
+type FakeMastodon = Awaited<ReturnType<typeof startFakeMastodon>>;
+
 /** Serves the web build from a server in this process, whose only outside host is the fake Mastodon. */
 export const postingTest = baseTest.extend<{
-	mastodon: Awaited<ReturnType<typeof startFakeMastodon>>;
-	postingServer: TestServer;
+	mastodon: FakeMastodon;
+	postingServer: TestServer & { mastodon: FakeMastodon };
 }>({
-	mastodon: async ({ browserName: _browserName }, provide) => {
+	postingServer: async ({ serverVariables: variables }, provide) => {
 		const mastodon = await startFakeMastodon();
-		await provide(mastodon);
-		await mastodon.close();
+		const server = await startTestServer({
+			variables,
+			overrides: { outboundNetwork: mastodon.network },
+		});
+		await provide({ ...server, mastodon });
+		await Promise.all([server.close(), mastodon.close()]);
 	},
-	postingServer: async ({ mastodon }, provide) => {
-		const server = await startTestServer({ overrides: { outboundNetwork: mastodon.network } });
-		await provide(server);
-		await server.close();
-	},
+	mastodon: ({ postingServer }, provide) => provide(postingServer.mastodon),
 	baseURL: ({ postingServer }, provide) => provide(postingServer.url),
 });
 

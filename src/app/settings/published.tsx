@@ -1,5 +1,5 @@
 import { createLazyComponent } from '@/components/ui/lazy-component';
 
 export default createLazyComponent(
-	async () => (await import('@/components/publishing/published-page')).PublishedPage,
+	async () => (await import('@/components/publishing/lazy-screens')).PublishedPage,
 );

@@ -31,7 +31,7 @@ export function PostTextFields({
 			<TextField
 				multiline
 				label="Post text"
-				className="h-40"
+				className="h-40 web:resize-none"
 				value={draft.text}
 				onChangeText={(text) => changeDraft({ text })}
 				{...fieldProps}

@@ -7,7 +7,7 @@ import { usePublishSheet } from './use-publish-sheet';
 
 const PAGE_LIST_LIFETIME_MS = 30_000;
 
-const SharingCard = createLazyComponent(async () => (await import('./sharing-card')).SharingCard);
+const SharingCard = createLazyComponent(async () => (await import('./lazy-screens')).SharingCard);
 
 /** The statistics and links of an entry that is published or posted. */
 export function EntrySharing({ entry }: { readonly entry: Entry }) {

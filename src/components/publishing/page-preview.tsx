@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { locale } from '@/platform/locale';
@@ -14,7 +14,7 @@ import { Card } from '../ui/card';
 import { LabelledGroup } from '../ui/row-group';
 import { Text } from '../ui/text';
 
-const MAX_WINDOW_FRACTION = 0.36;
+const MAX_WINDOW_FRACTION = 0.33;
 
 interface PagePreviewProps {
 	readonly entry: Pick<Entry, 'photos'>;
@@ -25,6 +25,7 @@ interface PagePreviewProps {
 export function PagePreview({ entry: { photos }, content }: PagePreviewProps) {
 	const { text, placeName, weather, photoIds } = content;
 	const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
+	const [contentHeight, setContentHeight] = useState(0);
 	const referencedIds = useMemo(() => listReferencedPhotoIds(text), [text]);
 	const { date, weekday, time } = formatEntryTime(content, locale);
 	const contextItems = listContextItems(
@@ -45,11 +46,17 @@ export function PagePreview({ entry: { photos }, content }: PagePreviewProps) {
 	const label =
 		photoIds.length > 0 ? `Preview, with ${formatCount(photoIds.length, 'photo')}` : 'Preview';
 	return (
-		<LabelledGroup label={label}>
+		<LabelledGroup
+			label={label}
+			footnote={
+				contentHeight > maxHeight ? 'Scroll the preview to see all of it.' : undefined
+			}
+		>
 			<Card testID="page-preview" className="overflow-hidden p-0">
 				<ScrollView
 					nestedScrollEnabled
 					persistentScrollbar
+					onContentSizeChange={(_width, height) => setContentHeight(height)}
 					tabIndex={0}
 					style={{ maxHeight }}
 					contentContainerClassName="gap-3 p-5"

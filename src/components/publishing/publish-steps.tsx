@@ -56,8 +56,15 @@ export function PublishSteps({ entry, page, onClose }: PublishStepsProps) {
 	const [isUpdating, setIsUpdating] = useState(
 		() => !requirement && page && !page.removal && isPageOutdated(entry, page),
 	);
-	const unpublishButton = page && <UnpublishButton page={page} onRemoved={onClose} />;
+	const [isRemoved, setIsRemoved] = useState(false);
+	const finishRemoval = () => {
+		setIsRemoved(true);
+		onClose();
+	};
+	const unpublishButton = page && <UnpublishButton page={page} onRemoved={finishRemoval} />;
 
+	// Keeps the preview from appearing while the sheet closes.
+	if (isRemoved) return null;
 	if (page && !isUpdating) {
 		return (
 			<>

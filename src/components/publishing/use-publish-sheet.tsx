@@ -10,9 +10,7 @@ import { createLazyComponent } from '../ui/lazy-component';
 import type { MenuAction } from '../ui/menu-sheet';
 import { Sheet } from '../ui/sheet';
 
-const PublishSteps = createLazyComponent(
-	async () => (await import('./publish-steps')).PublishSteps,
-);
+const PublishSteps = createLazyComponent(async () => (await import('./lazy-screens')).PublishSteps);
 
 /** The publish sheet, which the caller renders, and the Share menu's publishing and posting actions. */
 export function usePublishSheet(entry: Entry) {

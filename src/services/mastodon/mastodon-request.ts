@@ -1,4 +1,4 @@
-import axios, { type AxiosResponse } from 'axios';
+import type { AxiosResponse } from 'axios';
 import { z, type ZodType } from 'zod';
 
 import { UserError } from '@/errors/user-error';
@@ -52,19 +52,21 @@ export async function requestMastodon<Body>(
 	{ path, body, idempotencyKey, timeoutMs = REQUEST_TIMEOUT_MS }: MastodonRequest,
 	schema: ZodType<Body>,
 ): Promise<Body> {
-	const response = await axios
-		.request({
-			method: body === undefined ? 'GET' : 'POST',
-			url: origin + path,
-			data: body,
-			headers: {
-				Authorization: accessToken && `Bearer ${accessToken}`,
-				'Idempotency-Key': idempotencyKey,
-			},
-			timeout: timeoutMs,
-			withCredentials: false,
-			validateStatus: null,
-		})
+	const response = await import('axios')
+		.then(({ default: axios }) =>
+			axios.request({
+				method: body === undefined ? 'GET' : 'POST',
+				url: origin + path,
+				data: body,
+				headers: {
+					Authorization: accessToken && `Bearer ${accessToken}`,
+					'Idempotency-Key': idempotencyKey,
+				},
+				timeout: timeoutMs,
+				withCredentials: false,
+				validateStatus: null,
+			}),
+		)
 		.catch(() => {
 			// A browser reports a site without CORS headers as a network error.
 			const hint = accessToken
