@@ -23,7 +23,8 @@ const NOTICES = [
 	{
 		reason: 'damaged',
 		title: 'couldn’t be read',
-		message: 'The server’s copy is damaged or was altered. Nothing on this device has changed.',
+		message:
+			'The server’s copy is damaged or was altered. Nothing here has changed. Only a device that holds the entry can repair it.',
 		actionLabel: 'Repair from this device',
 		runAction: replaceDamagedRows,
 	},
@@ -44,7 +45,8 @@ const NOTICES = [
 	},
 ] as const;
 
-const DISMISS_PHOTO_ACTION = {
+const DAMAGED_PHOTO_NOTICE = {
+	message: 'The server’s copy is damaged or was altered, so it isn’t shown.',
 	actionLabel: 'Dismiss',
 	runAction: (journal: Journal) => setDeviceValue(journal, REFUSED_PHOTO, null),
 };
@@ -65,7 +67,7 @@ export function UnreadableNotices() {
 		})),
 		...NOTICES.filter(({ reason }) => reason === refusedPhoto?.reason).map((notice) => ({
 			...notice,
-			...(notice.reason === 'damaged' && DISMISS_PHOTO_ACTION),
+			...(notice.reason === 'damaged' && DAMAGED_PHOTO_NOTICE),
 			subject: 'A photo',
 		})),
 	];

@@ -4,6 +4,8 @@ import type { ZodType } from 'zod';
 import { RequestError } from '@/errors/request-error';
 import { errorResponseSchema } from '@common/api/errors';
 
+import { loadAxios } from './load-axios';
+
 export const REQUEST_TIMEOUT_MS = 10_000;
 
 export interface ApiRequest {
@@ -44,7 +46,7 @@ async function sendHttpRequest(
 	request: ApiRequest,
 	responseType: ResponseType,
 ): Promise<AxiosResponse<unknown>> {
-	const { default: axios } = await import('axios').catch(() => {
+	const { default: axios } = await loadAxios().catch(() => {
 		throw new RequestError('unreachable');
 	});
 	try {
