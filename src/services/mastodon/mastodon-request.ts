@@ -3,6 +3,8 @@ import { z, type ZodType } from 'zod';
 
 import { UserError } from '@/errors/user-error';
 
+import { loadAxios } from '../api/load-axios';
+
 const REQUEST_TIMEOUT_MS = 20_000;
 const MAX_REASON_LENGTH = 200;
 
@@ -52,7 +54,7 @@ export async function requestMastodon<Body>(
 	{ path, body, idempotencyKey, timeoutMs = REQUEST_TIMEOUT_MS }: MastodonRequest,
 	schema: ZodType<Body>,
 ): Promise<Body> {
-	const response = await import('axios')
+	const response = await loadAxios()
 		.then(({ default: axios }) =>
 			axios.request({
 				method: body === undefined ? 'GET' : 'POST',
