@@ -1,33 +1,28 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import type { InfiniteData } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
-import { listDaySummaries, PAGE_SIZE } from '@/services/entry/entry-list';
-import { findEntries, SEARCH_PAGE_SIZE } from '@/services/search/search-entries';
+import { listDaySummaries } from '@/services/entry/entry-list';
+import { getSortKeyRange } from '@/services/entry/sort-key';
+import { findEntries } from '@/services/search/search-entries';
 import type { EntryFilter, EntryListItem } from '@/types/entry';
 
 import { RECORDS_QUERY_KEY } from './query-keys';
+import { type ListWindowQuery, useListWindow } from './use-list-window';
 import { useOpenJournal } from './use-runtime';
 
-export type EntryListQuery = ReturnType<typeof useEntryList>;
+export type EntryListQuery = ListWindowQuery<EntryListItem>;
 
-function flattenPages({ pages }: InfiniteData<EntryListItem[]>): EntryListItem[] {
-	return pages.flat();
-}
-
-/** The entries that match `filter` and `searchText`, newest first, a page at a time. */
-export function useEntryList(filter: EntryFilter, searchText = '') {
+/** The entries that match `filter` and `searchText`, newest first, opened at `startDay` if given. */
+export function useEntryList(
+	filter: EntryFilter,
+	searchText = '',
+	startDay?: string,
+): EntryListQuery {
 	const journal = useOpenJournal();
-	const limit = searchText ? SEARCH_PAGE_SIZE : PAGE_SIZE;
-	return useInfiniteQuery({
-		queryKey: [RECORDS_QUERY_KEY, 'list', filter, searchText],
-		queryFn: ({ pageParam }) =>
-			findEntries(journal, searchText, filter, { before: pageParam, limit }),
-		initialPageParam: Infinity,
-		getNextPageParam: (page) => (page.length === limit ? page.at(-1)?.sortKey : undefined),
-		select: flattenPages,
-		placeholderData: keepPreviousData,
-		gcTime: 0,
-	});
+	return useListWindow(
+		['entries', filter, searchText],
+		(page) => findEntries(journal, searchText, filter, page),
+		{ startKey: startDay ? getSortKeyRange({ toDay: startDay })[1] : undefined },
+	);
 }
 
 export function useDaySummaries(fromDay: string, toDay: string) {

@@ -2,7 +2,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 
 import { useEntryDeletion, useEntryUpdater } from '@/hooks/use-entry';
 import { navigateToEditor } from '@/hooks/use-entry-navigation';
@@ -10,9 +9,10 @@ import { setEntryFields } from '@/services/entry/entry-updates';
 import type { EntryListItem } from '@/types/entry';
 import { formatLocalDay } from '@/utils/format-date';
 
-import { type MenuAction, MenuSheet } from '../ui/menu-sheet';
+import type { MenuAction } from '../ui/menu-sheet';
+import { ContextMenu } from './context-menu';
 
-interface EntryRowMenuProps {
+export interface EntryRowMenuProps {
 	readonly entry: EntryListItem;
 	/** Starts a selection with this entry. */
 	readonly onSelect: () => void;
@@ -21,7 +21,6 @@ interface EntryRowMenuProps {
 
 /** The actions behind a long press on a row. */
 export function EntryRowMenu({ entry, onSelect, onClosed }: EntryRowMenuProps) {
-	const [isOpen, setIsOpen] = useState(true);
 	const applyUpdates = useEntryUpdater();
 	const deleteEntries = useEntryDeletion();
 	const actions: MenuAction[] = [
@@ -41,11 +40,9 @@ export function EntryRowMenu({ entry, onSelect, onClosed }: EntryRowMenuProps) {
 		},
 	];
 	return (
-		<MenuSheet
+		<ContextMenu
 			title={formatLocalDay(entry.localDay, 'short')}
 			actions={actions}
-			isOpen={isOpen}
-			onClose={() => setIsOpen(false)}
 			onClosed={onClosed}
 		/>
 	);

@@ -1,5 +1,4 @@
 import Star from 'lucide-react-native/icons/star';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 
@@ -14,6 +13,7 @@ import { useHasDetailPane } from '../layout/panes';
 import { describePhotos, RowThumbnail } from '../photo/row-thumbnail';
 import { SelectionMark } from '../selection/selection-mark';
 import { EntrySyncGlyph } from '../sync/sync-glyph';
+import { describeDaysLeft } from '../trash/days-left';
 import { CARD_CLASS_NAME } from '../ui/card';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -21,7 +21,7 @@ import { Touchable } from '../ui/touchable';
 
 const MAX_VISIBLE_TAGS = 3;
 
-interface EntryRowProps {
+export interface EntryRowProps {
 	readonly entry: EntryListItem;
 	/** Undefined outside selection mode. */
 	readonly isSelected?: boolean;
@@ -77,6 +77,11 @@ function EntryDetails({ entry }: Pick<EntryRowProps, 'entry'>) {
 			<Text variant="caption" numberOfLines={1} className="flex-1">
 				{details.filter(Boolean).join(' · ')}
 			</Text>
+			{entry.deletedAt !== null && (
+				<Text variant="caption" tone="foreground">
+					{describeDaysLeft(entry.deletedAt)}
+				</Text>
+			)}
 			<EntrySyncGlyph entry={entry} />
 			{entry.starred && (
 				<View role="img" aria-label="Starred">
@@ -88,12 +93,7 @@ function EntryDetails({ entry }: Pick<EntryRowProps, 'entry'>) {
 }
 
 /** The card of an entry in any list. */
-export const EntryRow = memo(function EntryRow({
-	entry,
-	isSelected,
-	onPress,
-	onLongPress,
-}: EntryRowProps) {
+export function EntryRow({ entry, isSelected, onPress, onLongPress }: EntryRowProps) {
 	const hasDetailPane = useHasDetailPane();
 	const isOpen = useLayoutStore(({ openEntryId }) => openEntryId === entry.id) && hasDetailPane;
 	return (
@@ -119,4 +119,4 @@ export const EntryRow = memo(function EntryRow({
 			<EntryDetails entry={entry} />
 		</Touchable>
 	);
-});
+}

@@ -1,27 +1,23 @@
 import { router } from 'expo-router';
-import Feather from 'lucide-react-native/icons/feather';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
+import { useState } from 'react';
 
-import { useEntryList } from '@/hooks/use-entry-lists';
 import { useNewEntry } from '@/hooks/use-entry-navigation';
 
-import { EntryList } from '../entry-list/entry-list';
-import { BackupPrompt } from '../export/backup-prompt';
 import { Page } from '../layout/page';
 import { QuickPhotoButton } from '../photo/quick-photo-button';
-import { UploadFailureNotice } from '../photo/upload-failure';
-import { PromptCard } from '../prompts/prompt-card';
-import { DelayedRemovalNotice } from '../publishing/delayed-removal-notice';
-import { SyncBanner } from '../sync/sync-banner';
 import { JournalSyncGlyph } from '../sync/sync-glyph';
 import { IconButton } from '../ui/icon-button';
-import { StatusView } from '../ui/status-view';
-import { UpdateNotice } from './update-notice';
+import { DateJumpButton } from './date-jump-button';
+import { TimelineList } from './timeline-list';
+import { ViewLinks } from './view-links';
 
 export function TimelinePage() {
-	const query = useEntryList({});
 	const startNewEntry = useNewEntry();
+	// Each jump mounts a new list, also a second jump to the same day.
+	const [jump, setJump] = useState<{ count: number; startDay?: string }>({ count: 0 });
+	const jumpToDay = (startDay?: string) => setJump({ count: jump.count + 1, startDay });
 	return (
 		<Page
 			isTab
@@ -30,6 +26,7 @@ export function TimelinePage() {
 			actions={
 				<>
 					<JournalSyncGlyph />
+					<DateJumpButton selectedDay={jump.startDay} onJump={jumpToDay} />
 					<IconButton
 						icon={Settings}
 						label="Settings"
@@ -49,25 +46,8 @@ export function TimelinePage() {
 				</>
 			}
 		>
-			<UploadFailureNotice className="mx-4 mb-2" />
-			<DelayedRemovalNotice className="mx-4 mb-2" />
-			<SyncBanner className="px-4 pb-2" />
-			<EntryList
-				query={query}
-				header={
-					<>
-						<UpdateNotice />
-						<BackupPrompt hasEntries={Boolean(query.data?.length)} />
-						<PromptCard />
-					</>
-				}
-				emptyView={
-					<StatusView
-						icon={Feather}
-						message="No entries yet — tap + to write your first."
-					/>
-				}
-			/>
+			<ViewLinks />
+			<TimelineList key={jump.count} startDay={jump.startDay} onReturnToTop={jumpToDay} />
 		</Page>
 	);
 }

@@ -1,4 +1,17 @@
-import { and, asc, between, desc, eq, isNull, not, type SQL, sql } from 'drizzle-orm';
+import {
+	and,
+	asc,
+	between,
+	desc,
+	eq,
+	gt,
+	isNull,
+	lt,
+	not,
+	type SQL,
+	sql,
+	type SQLWrapper,
+} from 'drizzle-orm';
 
 import { daySummaries, entries } from '@/db/schema/entries';
 import { records } from '@/db/schema/records';
@@ -73,42 +86,89 @@ export function getPageRange(
 	return [Math.max(firstKey, after + 1), Math.min(lastKey, before - 1)];
 }
 
+/** Orders `column` so that a limit keeps the rows closest to the cursor of `page`. */
+export function getPageOrder(column: SQLWrapper, page: PageRequest): SQL {
+	return page.after === undefined ? desc(column) : asc(column);
+}
+
+/** Returns a page of the entries that meet `condition`, newest first. */
+export async function selectEntryPage(
+	journal: Journal,
+	condition: SQL | undefined,
+	page: PageRequest,
+	filter: EntryFilter = {},
+): Promise<EntryListItem[]> {
+	const items = await selectListItems(
+		journal,
+		and(condition, between(entries.sortKey, ...getPageRange(filter, page))),
+		[getPageOrder(entries.sortKey, page)],
+		page.limit ?? PAGE_SIZE,
+	);
+	return page.after === undefined ? items : items.reverse();
+}
+
+/** Returns the entries whose sort keys `keyQuery` selects, newest first. */
+export function selectEntriesByKey(
+	journal: Journal,
+	keyQuery: SQLWrapper,
+): Promise<EntryListItem[]> {
+	return selectListItems(
+		journal,
+		sql`${entries.sortKey} in ${keyQuery}`,
+		[desc(entries.sortKey)],
+		-1,
+	);
+}
+
 /** Returns a page of the entries outside Trash, newest first. */
 export async function listEntryPage(
 	journal: Journal,
 	filter: EntryFilter = {},
 	page: PageRequest = {},
 ): Promise<EntryListItem[]> {
-	const { limit = PAGE_SIZE } = page;
-	const range = getPageRange(filter, page);
-	const orderBy = page.after === undefined ? desc : asc;
 	const isListed = and(
 		not(entries.deleted),
 		filter.isStarred ? sql`${entries.starred}` : undefined,
 	);
-	let condition = and(isListed, between(entries.sortKey, ...range));
+	if (filter.tag === undefined) return selectEntryPage(journal, isListed, page, filter);
 
-	if (filter.tag !== undefined) {
-		await updateIndex(journal);
-		const taggedKeys = journal.database.orm
-			.select({ sortKey: entryTags.sortKey })
-			.from(entryTags)
-			.crossJoin(entries)
-			.where(
-				and(
-					eq(entryTags.tag, filter.tag),
-					between(entryTags.sortKey, ...range),
-					eq(entries.sortKey, entryTags.sortKey),
-					isListed,
-				),
-			)
-			.orderBy(orderBy(entryTags.sortKey))
-			.limit(limit);
-		condition = sql`${entries.sortKey} in ${taggedKeys}`;
-	}
+	await updateIndex(journal);
+	const taggedKeys = journal.database.orm
+		.select({ sortKey: entryTags.sortKey })
+		.from(entryTags)
+		.crossJoin(entries)
+		.where(
+			and(
+				eq(entryTags.tag, filter.tag),
+				between(entryTags.sortKey, ...getPageRange(filter, page)),
+				eq(entries.sortKey, entryTags.sortKey),
+				isListed,
+			),
+		)
+		.orderBy(getPageOrder(entryTags.sortKey, page))
+		.limit(page.limit ?? PAGE_SIZE);
+	return selectEntriesByKey(journal, taggedKeys);
+}
 
-	const items = await selectListItems(journal, condition, [orderBy(entries.sortKey)], limit);
-	return orderBy === asc ? items.reverse() : items;
+/** The ids of the entries on either side of `entryId` in the Timeline. */
+export async function findAdjacentEntries({ database: { orm } }: Journal, entryId: string) {
+	const sortKey = orm
+		.select({ sortKey: entries.sortKey })
+		.from(entries)
+		.where(eq(entries.id, entryId));
+	const findFirstId = async (condition: SQL, order: SQL) => {
+		const [row] = await orm
+			.select({ id: entries.id })
+			.from(entries)
+			.where(and(condition, not(entries.deleted)))
+			.orderBy(order)
+			.limit(1);
+		return row?.id ?? null;
+	};
+	return {
+		olderId: await findFirstId(lt(entries.sortKey, sortKey), desc(entries.sortKey)),
+		newerId: await findFirstId(gt(entries.sortKey, sortKey), asc(entries.sortKey)),
+	};
 }
 
 /** The days from `fromDay` to `toDay` that have entries. `wordCount` is complete after `updateIndex`. */

@@ -1,4 +1,4 @@
-import { and, desc, eq, notInArray, sql } from 'drizzle-orm';
+import { and, count, desc, eq, notInArray, sql } from 'drizzle-orm';
 
 import type { Transaction } from '@/db/database';
 import { entryRevisions } from '@/db/schema/entries';
@@ -7,9 +7,13 @@ import type { RecordState, TextVersion } from '@/types/record';
 
 import type { ChangeOrigin, Journal } from '../journal';
 import { isPurged } from '../record/record-state';
+import { requestCompaction } from '../trash/compaction';
 
 export const MAX_REVISIONS_PER_ENTRY = 50;
+export const MAX_REVISION_BYTES = 50_000_000;
 const LARGE_REMOVAL_LENGTH = 200;
+
+export type Revision = typeof entryRevisions.$inferSelect;
 
 interface TextChange {
 	readonly id: string;
@@ -38,6 +42,19 @@ const trimRevisions = compileStatement<{ entryId: string; retainedCount: number 
 		.delete(entryRevisions)
 		.where(and(isOfEntry, notInArray(entryRevisions.id, newestRevisionIds))),
 );
+
+/** Removes the oldest revisions of any entry while their total exceeds the parameter. */
+const TRIM_TO_SIZE = {
+	sql: `
+		delete from entry_revisions where id <= (
+			select (
+				select id from (
+					select id, sum(octet_length(text)) over (order by id) as running_total
+					from entry_revisions)
+				where running_total >= excess limit 1)
+			from (select byte_count - ? as excess from revision_totals) where excess > 0)`,
+	params: [MAX_REVISION_BYTES],
+};
 
 /** The length of the part of `before` that lies between its common prefix and suffix with `after`. */
 function countRemovedCharacters(before: string, after: string): number {
@@ -70,7 +87,11 @@ export function writeRevisions(
 	transaction: Transaction,
 	{ id: entryId, previousState, state, origin }: TextChange,
 ): void {
-	if (isPurged(state)) return transaction.add(trimRevisions({ entryId, retainedCount: 0 }));
+	if (isPurged(state)) {
+		transaction.add(trimRevisions({ entryId, retainedCount: 0 }));
+		if (!isPurged(previousState)) requestCompaction(journal, transaction);
+		return;
+	}
 
 	const droppedTexts = previousState.texts
 		.filter((version) => !state.texts.some((successor) => isContinuedBy(version, successor)))
@@ -85,4 +106,23 @@ export function writeRevisions(
 		transaction.add(insertRevision({ entryId, replacedAt: journal.getTime(), reason, text }));
 	}
 	transaction.add(trimRevisions({ entryId, retainedCount: MAX_REVISIONS_PER_ENTRY }));
+	transaction.add(TRIM_TO_SIZE);
+}
+
+/** The earlier texts of `entryId`, newest first. */
+export function listRevisions(journal: Journal, entryId: string): Promise<Revision[]> {
+	return journal.database.orm
+		.select()
+		.from(entryRevisions)
+		.where(eq(entryRevisions.entryId, entryId))
+		.orderBy(desc(entryRevisions.id))
+		.all();
+}
+
+export async function countRevisions(journal: Journal, entryId: string): Promise<number> {
+	const [row] = await journal.database.orm
+		.select({ revisionCount: count() })
+		.from(entryRevisions)
+		.where(eq(entryRevisions.entryId, entryId));
+	return row?.revisionCount ?? 0;
 }

@@ -1,0 +1,68 @@
+import { PAGE_SIZE, type PageRequest } from './entry-list';
+
+const NEWER_ITEM_COUNT = 40;
+const OLDER_ITEM_COUNT = 60;
+/** The window moves once the viewport is this many items from its edge. */
+const MARGIN_ITEM_COUNT = 15;
+
+export interface SortedItem {
+	readonly sortKey: number;
+	readonly photoCount: number;
+}
+
+/** Outside the window a slot keeps only what its layout needs, so that no scroll offset shifts. */
+export interface ListSlot<Item> extends SortedItem {
+	readonly item?: Item;
+}
+
+/** A list, newest first, of which only the items around one sort key are in memory. */
+export interface ListWindow<Item> {
+	readonly items: readonly Item[];
+	/** The slots that were scrolled past, then one for each of `items`. */
+	readonly slots: readonly ListSlot<Item>[];
+	readonly hasNewer: boolean;
+	readonly hasOlder: boolean;
+}
+
+export interface WindowPosition<Item> {
+	/** Infinity for the top of the list. */
+	readonly anchorKey: number;
+	readonly previousSlots: readonly ListSlot<Item>[];
+}
+
+/** Returns a page, newest first. */
+export type PageLoader<Item> = (page: PageRequest) => Promise<Item[]>;
+
+export async function loadListWindow<Item extends SortedItem>(
+	loadPage: PageLoader<Item>,
+	{ anchorKey, previousSlots }: WindowPosition<Item>,
+): Promise<ListWindow<Item>> {
+	const isAtTop = anchorKey === Infinity;
+	const olderLimit = isAtTop ? PAGE_SIZE : OLDER_ITEM_COUNT;
+	const [newerItems, olderItems] = await Promise.all([
+		isAtTop ? [] : loadPage({ after: anchorKey, limit: NEWER_ITEM_COUNT }),
+		loadPage({ before: anchorKey + 1, limit: olderLimit }),
+	]);
+	const items = [...newerItems, ...olderItems];
+	const hasNewer = newerItems.length === NEWER_ITEM_COUNT;
+	const newestKey = (hasNewer ? items[0]?.sortKey : undefined) ?? Infinity;
+	const slots = previousSlots
+		.filter(({ sortKey }) => sortKey > newestKey)
+		.map((slot) => (slot.item ? { sortKey: slot.sortKey, photoCount: slot.photoCount } : slot))
+		.concat(
+			items.map((item) => ({ sortKey: item.sortKey, photoCount: item.photoCount, item })),
+		);
+	return { items, slots, hasNewer, hasOlder: olderItems.length === olderLimit };
+}
+
+/** The key to load around for the visible slots to be well inside the window; null if they are. */
+export function findNextAnchor(
+	{ items, slots, hasNewer, hasOlder }: ListWindow<unknown>,
+	firstVisibleIndex: number,
+	lastVisibleIndex: number,
+): number | null {
+	const needsNewer =
+		hasNewer && firstVisibleIndex < slots.length - items.length + MARGIN_ITEM_COUNT;
+	const needsOlder = hasOlder && lastVisibleIndex >= slots.length - MARGIN_ITEM_COUNT;
+	return needsNewer || needsOlder ? (slots[firstVisibleIndex]?.sortKey ?? null) : null;
+}
