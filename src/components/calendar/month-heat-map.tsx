@@ -42,7 +42,7 @@ export function MonthHeatMap({ summary, monthNumber, width, onSelectDay }: Month
 	return (
 		<Touchable
 			aria-label={`${formatLocalDay(firstDay, 'monthYear')}, ${formatCount(sum(entryCounts), 'entry', 'entries')}`}
-			className="gap-1 rounded-xl px-1.5 pt-1.5 web:hover:bg-background"
+			className="gap-1 rounded-xl px-2.5 pt-1 web:hover:bg-background"
 			style={{ width }}
 			onPress={() => onSelectDay(addLocalDays(firstDay, firstWrittenIndex))}
 		>

@@ -62,7 +62,7 @@ export function YearView({ initialYear, onSelectDay }: YearViewProps) {
 	const [year, setYear] = useState(initialYear);
 	const { data: summary, error, refetch } = useYearSummary(year, useToday());
 	const hasDetailPane = useHasDetailPane();
-	const monthWidth = useIsWideLayout() && !hasDetailPane ? '16.66%' : '25%';
+	const monthWidth = useIsWideLayout() && !hasDetailPane ? '16.66%' : '33.33%';
 	if (error) return <ErrorView error={error} onRetry={refetch} />;
 	if (!summary) return <LoadingView />;
 	return (
@@ -73,7 +73,7 @@ export function YearView({ initialYear, onSelectDay }: YearViewProps) {
 					unit="year"
 					onStep={(step) => setYear(clamp(year + step, 1000, 9999))}
 				/>
-				<View className="flex-row flex-wrap px-1.5 pb-1">
+				<View className="flex-row flex-wrap px-0.5 pb-1">
 					{range(1, 13).map((monthNumber) => (
 						<MonthHeatMap
 							key={monthNumber}

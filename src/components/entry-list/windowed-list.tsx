@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
 
 import type { ListWindowQuery } from '@/hooks/use-list-window';
 
@@ -67,19 +68,24 @@ export function WindowedList<Row>({
 
 	const settledView = error ? <ErrorView error={error} onRetry={query.refetch} /> : emptyView;
 	return (
-		<FlashList
-			ref={listRef}
-			testID="windowed-list"
-			data={error ? undefined : rows}
-			keyExtractor={getScopedKey}
-			ListHeaderComponent={header}
-			ListEmptyComponent={query.isLoading ? <LoadingView /> : settledView}
-			onScroll={reportVisibleRows}
-			onCommitLayoutEffect={reportVisibleRows}
-			contentContainerStyle={CONTENT_STYLE}
-			keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
-			keyboardShouldPersistTaps="handled"
-			{...props}
-		/>
+		<View className="flex-1">
+			{/* In a browser, this confines the layout of each recycled row to the list. */}
+			<View className="absolute inset-0 web:contain-strict">
+				<FlashList
+					ref={listRef}
+					testID="windowed-list"
+					data={error ? undefined : rows}
+					keyExtractor={getScopedKey}
+					ListHeaderComponent={header}
+					ListEmptyComponent={query.isLoading ? <LoadingView /> : settledView}
+					onScroll={reportVisibleRows}
+					onCommitLayoutEffect={reportVisibleRows}
+					contentContainerStyle={CONTENT_STYLE}
+					keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
+					keyboardShouldPersistTaps="handled"
+					{...props}
+				/>
+			</View>
+		</View>
 	);
 }

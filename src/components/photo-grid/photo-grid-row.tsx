@@ -21,15 +21,15 @@ function PhotoTile({
 	cell,
 	onOpen,
 }: Pick<PhotoGridRowProps, 'onOpen'> & { readonly cell: GridCell }) {
-	if (!cell.photoId) return <View className="flex-1 rounded-xl bg-default" />;
+	if (!cell.photoId) return <View className="absolute inset-0.5 rounded-xl bg-default" />;
 	return (
 		<Touchable
 			testID="photo-tile"
 			aria-label={`Photo from ${formatLocalDay(getLocalDayOfKey(cell.sortKey), 'short')}`}
-			className="flex-1 rounded-xl"
+			className="absolute inset-0.5 rounded-xl"
 			onPress={() => onOpen(cell)}
 		>
-			<PhotoImage photoId={cell.photoId} className="flex-1 rounded-xl" />
+			<PhotoImage photoId={cell.photoId} className="size-full rounded-xl" />
 		</Touchable>
 	);
 }
@@ -41,17 +41,17 @@ export const PhotoGridRow = memo(function PhotoGridRow({
 	onOpen,
 }: PhotoGridRowProps) {
 	return (
-		<View className="px-4 pb-1">
+		<View className="px-3.5">
 			{row.startsMonth && (
-				<Text variant="label" className="px-1 pt-4 pb-2.5">
+				<Text variant="label" className="px-1.5 pt-4 pb-2.5">
 					{formatLocalDay(`${row.month}-01`, 'monthYear')}
 				</Text>
 			)}
-			<View className="flex-row gap-1">
+			<View className="flex-row" style={{ aspectRatio: columnCount }}>
 				{range(columnCount).map((columnIndex) => {
 					const cell = row.cells[columnIndex];
 					return (
-						<View key={columnIndex} className="aspect-square flex-1">
+						<View key={columnIndex} className="flex-1">
 							{cell && <PhotoTile cell={cell} onOpen={onOpen} />}
 						</View>
 					);

@@ -15,6 +15,11 @@ function getRowKey({ key }: GridRow): string {
 	return key;
 }
 
+/** Rows of one type have one height, so the list's estimates need no correction. */
+function getRowType({ startsMonth }: GridRow): string {
+	return startsMonth ? 'labelled' : 'plain';
+}
+
 export function PhotosPage() {
 	const query = usePhotoGroups();
 	const columnCount = useIsWideLayout() ? 4 : 3;
@@ -34,6 +39,7 @@ export function PhotosPage() {
 				rows={rows}
 				getRowKey={getRowKey}
 				getSlotIndex={({ slotIndex }) => slotIndex}
+				getItemType={getRowType}
 				renderItem={renderRow}
 				emptyView={
 					<StatusView

@@ -9,6 +9,7 @@ import { BackupPrompt } from '../export/backup-prompt';
 import { OnThisDayCard } from '../on-this-day/on-this-day-card';
 import { UploadFailureNotice } from '../photo/upload-failure';
 import { PromptCard } from '../prompts/prompt-card';
+import { DelayedRemovalNotice } from '../publishing/delayed-removal-notice';
 import { SyncBanner } from '../sync/sync-banner';
 import { StatusView } from '../ui/status-view';
 import { UpdateNotice } from './update-notice';
@@ -23,6 +24,7 @@ const TimelineHeader = memo(function TimelineHeader({
 	return (
 		<View className="pt-1">
 			<UploadFailureNotice className="mx-4 mb-2" />
+			<DelayedRemovalNotice className="mx-4 mb-2" />
 			<SyncBanner className="mx-4 mb-2 gap-2" />
 			<UpdateNotice fallback={<BackupPrompt hasEntries={hasEntries} />} />
 			<PromptCard />

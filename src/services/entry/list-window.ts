@@ -18,8 +18,10 @@ export interface ListSlot<Item> extends SortedItem {
 /** A list, newest first, of which only the items around one sort key are in memory. */
 export interface ListWindow<Item> {
 	readonly items: readonly Item[];
-	/** The slots that were scrolled past, then one for each of `items`. */
+	/** One for each item that has been loaded so far. */
 	readonly slots: readonly ListSlot<Item>[];
+	/** The index in `slots` of the first of `items`. */
+	readonly startIndex: number;
 	readonly hasNewer: boolean;
 	readonly hasOlder: boolean;
 }
@@ -33,6 +35,10 @@ export interface WindowPosition<Item> {
 /** Returns a page, newest first. */
 export type PageLoader<Item> = (page: PageRequest) => Promise<Item[]>;
 
+function unloadSlot<Item>(slot: ListSlot<Item>): ListSlot<Item> {
+	return slot.item ? { sortKey: slot.sortKey, photoCount: slot.photoCount } : slot;
+}
+
 export async function loadListWindow<Item extends SortedItem>(
 	loadPage: PageLoader<Item>,
 	{ anchorKey, previousSlots }: WindowPosition<Item>,
@@ -45,24 +51,25 @@ export async function loadListWindow<Item extends SortedItem>(
 	]);
 	const items = [...newerItems, ...olderItems];
 	const hasNewer = newerItems.length === NEWER_ITEM_COUNT;
+	const hasOlder = olderItems.length === olderLimit;
 	const newestKey = (hasNewer ? items[0]?.sortKey : undefined) ?? Infinity;
-	const slots = previousSlots
-		.filter(({ sortKey }) => sortKey > newestKey)
-		.map((slot) => (slot.item ? { sortKey: slot.sortKey, photoCount: slot.photoCount } : slot))
-		.concat(
-			items.map((item) => ({ sortKey: item.sortKey, photoCount: item.photoCount, item })),
-		);
-	return { items, slots, hasNewer, hasOlder: olderItems.length === olderLimit };
+	const oldestKey = (hasOlder ? items.at(-1)?.sortKey : undefined) ?? -Infinity;
+	const newerSlots = previousSlots.filter(({ sortKey }) => sortKey > newestKey).map(unloadSlot);
+	const slots = newerSlots.concat(
+		items.map((item) => ({ sortKey: item.sortKey, photoCount: item.photoCount, item })),
+		previousSlots.filter(({ sortKey }) => sortKey < oldestKey).map(unloadSlot),
+	);
+	return { items, slots, startIndex: newerSlots.length, hasNewer, hasOlder };
 }
 
 /** The key to load around for the visible slots to be well inside the window; null if they are. */
 export function findNextAnchor(
-	{ items, slots, hasNewer, hasOlder }: ListWindow<unknown>,
+	{ items, slots, startIndex, hasNewer, hasOlder }: ListWindow<unknown>,
 	firstVisibleIndex: number,
 	lastVisibleIndex: number,
 ): number | null {
-	const needsNewer =
-		hasNewer && firstVisibleIndex < slots.length - items.length + MARGIN_ITEM_COUNT;
-	const needsOlder = hasOlder && lastVisibleIndex >= slots.length - MARGIN_ITEM_COUNT;
+	const needsNewer = hasNewer && firstVisibleIndex < startIndex + MARGIN_ITEM_COUNT;
+	const needsOlder =
+		hasOlder && lastVisibleIndex >= startIndex + items.length - MARGIN_ITEM_COUNT;
 	return needsNewer || needsOlder ? (slots[firstVisibleIndex]?.sortKey ?? null) : null;
 }
