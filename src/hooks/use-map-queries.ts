@@ -1,6 +1,5 @@
-import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 
-import { PAGE_SIZE } from '@/services/entry/entry-list';
 import {
 	getJournalBounds,
 	listPins,
@@ -13,6 +12,7 @@ import type { Viewport } from '@/types/geography';
 
 import { RECORDS_QUERY_KEY } from './query-keys';
 import type { EntryListQuery } from './use-entry-lists';
+import { useListWindow } from './use-list-window';
 import { useOpenJournal } from './use-runtime';
 
 /** A hidden tab stays mounted, and these queries read every located entry. */
@@ -51,13 +51,9 @@ export function usePlaces() {
 
 export function useSelectedEntries(selection: MapSelection): EntryListQuery {
 	const journal = useOpenJournal();
-	return useInfiniteQuery({
-		queryKey: [RECORDS_QUERY_KEY, 'map', 'entries', selection],
-		queryFn: ({ pageParam }) => listSelectedEntries(journal, selection, pageParam),
-		initialPageParam: Number.MAX_SAFE_INTEGER,
-		getNextPageParam: (page) => (page.length === PAGE_SIZE ? page.at(-1)?.sortKey : undefined),
-		select: ({ pages }) => pages.flat(),
-		enabled: useIsMapActive(),
-		gcTime: 0,
-	});
+	return useListWindow(
+		['map', selection],
+		(page) => listSelectedEntries(journal, selection, page),
+		{ isEnabled: useIsMapActive() },
+	);
 }

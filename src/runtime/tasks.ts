@@ -1,4 +1,5 @@
 import { startIdleIndexing } from '@/services/search/indexer';
+import { startCompaction } from '@/services/trash/compaction';
 
 import { startAccountLoading } from './account-loading';
 import { startAppUpdates } from './app-updates';
@@ -23,6 +24,7 @@ export const RUNTIME_TASKS: readonly RuntimeTask[] = [
 	startAccountLoading,
 	startSyncTask,
 	({ journal }) => startIdleIndexing(journal),
+	({ journal }) => startCompaction(journal),
 	startAppUpdates,
 	startContextCompletion,
 	startSharingTask,

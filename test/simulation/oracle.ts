@@ -33,7 +33,11 @@ export class Oracle {
 		for (const item of items) this.expectedContent.delete(item);
 	}
 
-	setTag(entryId: string, isAttached: boolean, tag = `tag${this.itemCount++}`): string {
+	createTag(): string {
+		return `tag${this.itemCount++}`;
+	}
+
+	setTag(entryId: string, isAttached: boolean, tag = this.createTag()): string {
 		this.tags.set(tag, { entryId, isAttached });
 		return tag;
 	}

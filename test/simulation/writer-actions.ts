@@ -19,6 +19,7 @@ import type { Entry } from '@/types/entry';
 import type { SimulatedDevice } from './device';
 import type { Environment } from './environment';
 import { splitWords } from './oracle';
+import { renameTag } from './tag-actions';
 
 async function typeWord({ random, oracle, countEvent }: Environment, device: SimulatedDevice) {
 	const { editor } = device;
@@ -26,7 +27,8 @@ async function typeWord({ random, oracle, countEvent }: Environment, device: Sim
 	const words = splitWords(editor.text);
 	if (random.getBoolean(0.1))
 		oracle.removeContent(words.splice(random.getInteger(words.length), 1));
-	editor.text = [...words, oracle.addContent(editor.session.entryId)].join(' ');
+	const hashtags = random.getBoolean(0.4) ? ['#shared'] : [];
+	editor.text = [...words, oracle.addContent(editor.session.entryId), ...hashtags].join(' ');
 	countEvent('saves');
 	if (random.getBoolean(0.5)) return editor.session.save(editor.text);
 	device.editor = null;
@@ -110,6 +112,8 @@ export async function runWriterAction(
 	}
 	if (!canStartEdit || random.getBoolean(0.3))
 		return applyUpdate(createFieldUpdate(environment, entry));
+	const tag = random.selectItem(entry.tags);
+	if (tag && random.getBoolean(0.25)) return renameTag(environment, device, tag);
 	if (entry.hasConflict && random.getBoolean(0.6))
 		return resolveConflict(environment, device, entry);
 	if (random.getBoolean(0.75)) return openEditor(device, entry.id);

@@ -7,6 +7,7 @@ import { playHaptic } from '@/platform/haptics';
 import { setEntryFields } from '@/services/entry/entry-updates';
 import type { Entry } from '@/types/entry';
 
+import { AdjacentEntryButtons } from '../timeline/adjacent-entry-buttons';
 import { IconButton } from '../ui/icon-button';
 import { ShareButton } from './share-button';
 
@@ -23,6 +24,7 @@ export function EntryActions({ entry }: { readonly entry: Entry }) {
 	};
 	return (
 		<>
+			<AdjacentEntryButtons entryId={entry.id} />
 			<IconButton
 				icon={Star}
 				label={entry.starred ? 'Remove star' : 'Star'}

@@ -1,5 +1,6 @@
 import Hash from 'lucide-react-native/icons/hash';
 
+import { navigateToTag } from '@/stores/tag-route-store';
 import type { Entry } from '@/types/entry';
 
 import { Chip, ChipGroup } from '../ui/chip';
@@ -11,7 +12,13 @@ export function EntryTags({ entry }: { readonly entry: Entry }) {
 		<LabelledGroup label="Tags">
 			<ChipGroup>
 				{entry.tags.map((tag) => (
-					<Chip key={tag} testID="entry-tag" icon={Hash} label={tag} />
+					<Chip
+						key={tag}
+						testID="entry-tag"
+						icon={Hash}
+						label={tag}
+						onPress={() => navigateToTag(tag)}
+					/>
 				))}
 			</ChipGroup>
 		</LabelledGroup>

@@ -1,10 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 
-import { TRASH_RETENTION_DAYS } from '@/constants/limits';
 import { useEntryUpdater } from '@/hooks/use-entry';
 import { restoreFromTrash } from '@/services/entry/entry-updates';
 import type { Entry } from '@/types/entry';
 
+import { describeDaysLeft } from '../trash/days-left';
+import { PurgeButton } from '../trash/purge-button';
 import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';
 
@@ -15,13 +16,14 @@ export function TrashNotice({ entry }: { readonly entry: Entry }) {
 		<Notice
 			icon={Trash}
 			title="This entry is in Trash"
-			message={`Entries stay there for ${TRASH_RETENTION_DAYS} days.`}
+			message={`${describeDaysLeft(entry.deletedAt)} to restore it.`}
 		>
 			<Button
 				isCompact
 				label="Restore"
 				onPress={() => void applyUpdates([entry.id], restoreFromTrash)}
 			/>
+			<PurgeButton entryId={entry.id} />
 		</Notice>
 	);
 }

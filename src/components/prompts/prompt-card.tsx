@@ -34,7 +34,7 @@ export function PromptCard() {
 		void setIsTurnedOn(false);
 	};
 	return (
-		<Card testID="prompt-card" className="mx-4 mt-1 mb-2 pe-2 pt-1.5">
+		<Card testID="prompt-card" className="mx-4 mb-2 pe-2 pt-1.5">
 			<View className="flex-row items-center justify-between">
 				<Text variant="label">{data?.kind === 'quote' ? 'A thought' : 'A question'}</Text>
 				<IconButton

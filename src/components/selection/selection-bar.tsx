@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { formatCount, formatNumber } from '@/utils/format-number';
 
 import { useDismissKey } from '../editor/use-dismiss-key';
+import { useBulkActions } from '../entry-list/use-bulk-actions';
 import { useSendActions } from '../export/use-send-actions';
 import { Button } from '../ui/button';
 import { IconButton } from '../ui/icon-button';
@@ -27,7 +28,8 @@ export function SelectionBar({ selectedIds, onEnd }: SelectionBarProps) {
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	const isFocused = useIsFocused();
 	const entryIds = [...selectedIds];
-	const actions: MenuAction[] = Object.values(useSendActions(entryIds));
+	const { editActions, deleteAction, tagSheet } = useBulkActions(entryIds, onEnd);
+	const sendActions: MenuAction[] = Object.values(useSendActions(entryIds));
 	return (
 		<View className="mx-4 my-1 flex-row items-center gap-1 rounded-4xl bg-surface p-1.5 shadow-surface">
 			<IconButton icon={X} label="Stop selecting" onPress={onEnd} />
@@ -42,10 +44,11 @@ export function SelectionBar({ selectedIds, onEnd }: SelectionBarProps) {
 			/>
 			<MenuSheet
 				title={formatCount(entryIds.length, 'entry', 'entries')}
-				actions={actions}
+				actions={[...editActions, ...sendActions, deleteAction]}
 				isOpen={isMenuOpen}
 				onClose={() => setIsMenuOpen(false)}
 			/>
+			{tagSheet}
 			{isFocused && <DismissKeyHandler onEnd={onEnd} />}
 		</View>
 	);

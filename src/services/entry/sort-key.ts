@@ -19,6 +19,12 @@ function getFirstKey(localDay: string): number {
 	return ((Date.parse(localDay) - FIRST_DAY_TIME) / DAY_MS) * KEYS_PER_DAY;
 }
 
+/** The local day that `sortKey` lies in. */
+export function getLocalDayOfKey(sortKey: number): string {
+	const time = FIRST_DAY_TIME + Math.floor(sortKey / KEYS_PER_DAY) * DAY_MS;
+	return new Date(time).toISOString().slice(0, 10);
+}
+
 /** The inclusive bounds of the keys from `fromDay` to `toDay`. */
 export function getSortKeyRange({
 	fromDay,

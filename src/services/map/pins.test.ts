@@ -31,8 +31,12 @@ test('pages through every entry at one position, and no other', async () => {
 	expect(getZoomBounds(pins)).toBeNull();
 	expect(getZoomBounds(allPins)).toEqual({ south: 0.1, west: -0.1, north: 40, east: 40 });
 
-	const firstPage = await listSelectedEntries(journal, { pins }, Number.MAX_SAFE_INTEGER);
-	const secondPage = await listSelectedEntries(journal, { pins }, firstPage.at(-1).sortKey);
+	const firstPage = await listSelectedEntries(journal, { pins }, {});
+	const secondPage = await listSelectedEntries(
+		journal,
+		{ pins },
+		{ before: firstPage.at(-1).sortKey },
+	);
 	expect([...firstPage, ...secondPage].map(({ id }) => id)).toEqual(expectedIds);
 });
 

@@ -1,10 +1,16 @@
-import { and, between, count, desc, isNotNull, lt, not, or, sql } from 'drizzle-orm';
+import { and, between, count, desc, isNotNull, not, or, sql } from 'drizzle-orm';
 
 import { entries } from '@/db/schema/entries';
 import type { EntryListItem } from '@/types/entry';
 import type { Bounds, Pin, Viewport } from '@/types/geography';
 
-import { PAGE_SIZE, selectListItems } from '../entry/entry-list';
+import {
+	getPageOrder,
+	getPageRange,
+	PAGE_SIZE,
+	type PageRequest,
+	selectEntriesByKey,
+} from '../entry/entry-list';
 import type { Journal } from '../journal';
 
 const CELL_SIZE_PIXELS = 32;
@@ -86,15 +92,21 @@ function toCondition(selection: MapSelection) {
 export function listSelectedEntries(
 	journal: Journal,
 	selection: MapSelection,
-	before: number,
+	page: PageRequest,
 ): Promise<EntryListItem[]> {
 	// The unary plus keeps the planner from scanning the whole table in key order.
 	const unindexedKey = sql`+${sortKey}`;
 	const pageKeys = journal.database.orm
 		.select({ sortKey })
 		.from(entries)
-		.where(and(isLocated, toCondition(selection), lt(unindexedKey, before)))
-		.orderBy(desc(unindexedKey))
-		.limit(PAGE_SIZE);
-	return selectListItems(journal, sql`${sortKey} in ${pageKeys}`, [desc(sortKey)], PAGE_SIZE);
+		.where(
+			and(
+				isLocated,
+				toCondition(selection),
+				between(unindexedKey, ...getPageRange({}, page)),
+			),
+		)
+		.orderBy(getPageOrder(unindexedKey, page))
+		.limit(page.limit ?? PAGE_SIZE);
+	return selectEntriesByKey(journal, pageKeys);
 }
