@@ -141,6 +141,7 @@ it('leaves no photo file after an update, a refusal, unpublishing or either dele
 		await entry.publishPage({ photos: [entry.photo] });
 		expect(await server.listPhotoFiles()).toHaveLength(initialFiles.length + 1);
 		await removePhoto(entry);
+		await server.context.backgroundTasks.waitUntilIdle();
 		expect(await server.listPhotoFiles()).toEqual(initialFiles);
 	}
 });
