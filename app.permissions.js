@@ -20,7 +20,8 @@ const BADGE_PERMISSIONS = [
 
 /**
  * Android permissions that a library declares and the app does not use.
- * test/bundles/prebuild.test.ts lists those that remain, each with its use.
+ * test/bundles/prebuild.test.ts lists those that remain, each with its use. It reads the manifests
+ * of npm packages; those of Maven dependencies are merged only by a Gradle build.
  */
 exports.BLOCKED_PERMISSIONS = [
 	'android.permission.SYSTEM_ALERT_WINDOW',

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 
+import { photoStates } from '@/db/schema/photo-states';
 import { listEntryPage } from '@/services/entry/entry-list';
 import { DEFAULT_TEMPLATES } from '@/services/watch/default-templates';
 import { createMessageHandler } from '@/services/watch/message-handler';
@@ -101,6 +102,9 @@ it.each([1, 2, 3, 4])(
 		expect(crashCount).toBeGreaterThan(3);
 		expect(expectedEntries.length).toBeGreaterThan(15);
 		expect(watch.store.getState().outbox).toEqual([]);
+		expect(await phone.journal.database.orm.select().from(photoStates)).toHaveLength(
+			expectedEntries.filter(({ photoCount }) => photoCount > 0).length,
+		);
 		expect(await listEntryPage(phone.journal, {}, { limit: STEP_COUNT })).toMatchObject(
 			expectedEntries,
 		);

@@ -62,6 +62,7 @@ export function WatchPanel() {
 	return (
 		<>
 			<IconButton
+				variant="filled"
 				icon={Watch}
 				size={16}
 				tone="muted"

@@ -50,11 +50,12 @@ async function selectContext(
 
 async function storeNewestPhoto(
 	{ photoLibrary, cameraRoll }: PhotoSources,
-	{ createdAt, timeZone }: NewEntry['date'],
+	{ actionId, createdAt, timeZone }: WatchAction,
 ): Promise<NewPhoto | RefusalReason> {
 	if (!cameraRoll || (await cameraRoll.getAccess()) !== 'granted') return 'noPhotoAccess';
 	const file = await withTimeout(() => cameraRoll.findNewestPhoto(createdAt), PHOTO_TIMEOUT_MS);
-	return file ? storePickedPhoto(photoLibrary, file, { timeZone }) : 'noPhoto';
+	// With the action's id, a retry after a failed commit stores no second copy.
+	return file ? storePickedPhoto(photoLibrary, file, { id: actionId, timeZone }) : 'noPhoto';
 }
 
 async function saveNewAction(
@@ -69,7 +70,8 @@ async function saveNewAction(
 
 	const timeZone = isKnownTimeZone(action.timeZone) ? action.timeZone : getDeviceTimeZone();
 	const date = { createdAt, timeZone };
-	const photo = kind === 'lastPhoto' ? await storeNewestPhoto(sources, date) : null;
+	const photo =
+		kind === 'lastPhoto' ? await storeNewestPhoto(sources, { ...action, timeZone }) : null;
 	if (typeof photo === 'string') return photo;
 	const entry: NewEntry = { id, text, date, tags, source: 'watch', photos: photo ? [photo] : [] };
 
