@@ -46,6 +46,7 @@ export function DeveloperMenu() {
 		// Uniwind generates classes from src/ only.
 		<View style={{ position: 'absolute', start: 8, bottom: 88 }}>
 			<IconButton
+				variant="filled"
 				icon={Wrench}
 				size={16}
 				tone="muted"
