@@ -21,6 +21,7 @@ export default defineConfig({
 			testDir: 'test',
 			testMatch: ['acceptance/*.spec.ts', 'browser/*.spec.ts'],
 		},
+		{ name: 'faults', testDir: 'test/faults', testMatch: '*.spec.ts' },
 		{ name: 'dev', testDir: 'test/dev' },
 		{ name: 'screenshots', testDir: 'test/screenshots', timeout: 300_000 },
 	],

@@ -5,7 +5,7 @@ import { defineConfig } from 'vitest/config';
 const resolvePath = (relativePath: string) => fileURLToPath(new URL(relativePath, import.meta.url));
 
 /** Directories of test/ that need more than `npm test` may assume; each has its own script. */
-const SEPARATE_SUITES = ['samples', 'object-store', 'bundles'];
+const SEPARATE_SUITES = ['samples', 'object-store', 'bundles', 'faults'];
 
 export default defineConfig({
 	resolve: { alias: { '@common': resolvePath('./common'), '@': resolvePath('./src') } },

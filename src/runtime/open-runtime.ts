@@ -3,7 +3,6 @@ import { QueryClient } from '@tanstack/react-query';
 import { openDatabase } from '@/db/database';
 import { MIGRATIONS } from '@/db/migrations';
 import type { Adapters } from '@/platform/adapters/types';
-import { recoverStoredDrafts } from '@/services/entry/draft-recovery';
 import { createJournal } from '@/services/journal';
 
 import { openPhotoLibrary } from './photos';
@@ -44,8 +43,6 @@ export async function openRuntime(
 	};
 
 	try {
-		// With storage full the drafts stay for the next launch, and the journal can still be read.
-		await Promise.allSettled([recoverStoredDrafts(journal, adapters.draftStore)]);
 		for (const startTask of RUNTIME_TASKS) stopFunctions.push(await startTask(runtime));
 	} catch (error) {
 		await close();

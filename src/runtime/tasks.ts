@@ -4,6 +4,7 @@ import { startCompaction } from '@/services/trash/compaction';
 import { startAccountLoading } from './account-loading';
 import { startAppUpdates } from './app-updates';
 import { startContextCompletion } from './context-completion';
+import { startDraftTask } from './draft-task';
 import { startExportCleanup } from './export/export-job';
 import { startLocking } from './locking';
 import { startPhotoTasks } from './photos';
@@ -17,6 +18,7 @@ import { startWatchTask } from './watch-task';
 
 /** Started in this order. */
 export const RUNTIME_TASKS: readonly RuntimeTask[] = [
+	startDraftTask,
 	startQueryInvalidation,
 	startPreferenceLoading,
 	startLocking,

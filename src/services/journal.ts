@@ -31,7 +31,7 @@ export interface JournalEnvironment {
 export interface Journal extends JournalEnvironment {
 	readonly database: Database;
 	readonly events: Emitter<JournalEvents>;
-	/** Random for each launch, so a copied or restored database never reuses a version. */
+	/** Random for each launch and erase, so a copied, restored or emptied database reuses no version. */
 	readonly writerId: string;
 }
 
@@ -41,7 +41,10 @@ export function generateWriterId(environment: JournalEnvironment): string {
 }
 
 export function createJournal(database: Database, environment: JournalEnvironment): Journal {
-	return { ...environment, database, events: mitt(), writerId: generateWriterId(environment) };
+	const events = mitt<JournalEvents>();
+	const journal = { ...environment, database, events, writerId: generateWriterId(environment) };
+	events.on('erased', () => (journal.writerId = generateWriterId(environment)));
+	return journal;
 }
 
 /** Calls `listener` for each `type` event until `signal` aborts. */

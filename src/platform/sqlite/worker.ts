@@ -6,7 +6,14 @@ import { retry } from 'es-toolkit/function';
 import { createStatementCache } from './statement-cache';
 import type { SqlConnection, SqlStatement } from './types';
 
+/** The VFS turns a full quota into a plain SQLITE_IOERR, and passes the cause only to this logger. */
+let quotaError: unknown;
+function recordQuotaError(...details: unknown[]): void {
+	quotaError ??= details.find((detail) => String(detail).startsWith('QuotaExceededError'));
+}
+
 async function openDatabase() {
+	Object.assign(globalThis, { sqlite3ApiConfig: { error: recordQuotaError } });
 	const sqlite = await initializeSqlite();
 	// Without `preserveOnInitFailure`, a failed start deletes the pool's files, and the journal with them.
 	const poolOptions = {
@@ -39,10 +46,13 @@ async function openDatabase() {
 	}
 
 	function executeTransaction(statements: readonly SqlStatement[]): void {
+		quotaError = undefined;
 		database.exec('BEGIN IMMEDIATE');
 		try {
 			statements.forEach(executeStatement);
 			database.exec('COMMIT');
+		} catch (error) {
+			throw quotaError ?? error;
 		} finally {
 			// SQLite has already rolled back after SQLITE_FULL and SQLITE_IOERR.
 			if (!sqlite.capi.sqlite3_get_autocommit(database)) database.exec('ROLLBACK');

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { addTestEntry, openTestJournal } from '../../../test/support/journal';
 import { listEntryPage } from '../entry/entry-list';
@@ -36,7 +36,12 @@ it('keeps a version that arrived while the writer was choosing', async () => {
 it('keeps versions that are too long for one entry as two entries', async () => {
 	const texts = ['a'.repeat(60_000), 'b'.repeat(60_000)] as const;
 	const { journal, entry } = await openConflict(...texts);
-	await keepAllVersions(journal, entry);
+	// Storage fills after one transaction, and the writer tries again.
+	const { write } = journal.database;
+	const failure = vi.spyOn(journal.database, 'write').mockImplementationOnce(write);
+	failure.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+	await keepAllVersions(journal, entry).catch(() => keepAllVersions(journal, entry));
+	failure.mockRestore();
 	const entries = await loadEntries(
 		journal,
 		(await listEntryPage(journal)).map(({ id }) => id),

@@ -1,9 +1,11 @@
 import { MAX_ENTRY_LENGTH } from '@/constants/limits';
 import type { Entry } from '@/types/entry';
 
-import { addEntries, updateEntries } from '../entry/entry-store';
+import { createEntryState, updateEntries } from '../entry/entry-store';
 import { replaceEntryText } from '../entry/entry-updates';
 import type { Journal } from '../journal';
+import { isPurged } from '../record/record-state';
+import { getAuthor, loadRecord, writeRecords } from '../record/record-store';
 
 const VERSION_SEPARATOR = '\n\n---\n\n';
 
@@ -21,17 +23,17 @@ export async function keepAllVersions(journal: Journal, entry: Entry): Promise<v
 	const { texts, createdAt, timeZone, manualTags: tags, source } = entry;
 	if (canJoinVersions(entry))
 		return keepVersion(journal, entry, texts.filter(Boolean).join(VERSION_SEPARATOR));
-	await addEntries(
-		journal,
-		texts
-			.slice(1)
-			.map((text) => ({
-				id: journal.generateId(),
-				text,
-				date: { createdAt, timeZone },
-				tags,
-				source,
-			})),
-	);
-	await keepVersion(journal, entry, entry.text);
+	// One transaction, so that a second try after a failure doubles nothing.
+	await journal.database.write(async (transaction) => {
+		const previous = await loadRecord(journal, entry.id);
+		if (!previous || isPurged(previous.state)) return;
+		const author = getAuthor(journal);
+		const additions = texts.slice(1).map((text) => {
+			const id = journal.generateId();
+			const values = { id, text, date: { createdAt, timeZone }, tags, source };
+			return { id, previous: undefined, state: createEntryState(values, author) };
+		});
+		const state = replaceEntryText(entry.text, texts)(previous.state, author);
+		await writeRecords(journal, transaction, [{ id: entry.id, previous, state }, ...additions]);
+	});
 }

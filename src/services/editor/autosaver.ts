@@ -46,7 +46,7 @@ export function createAutosaver(
 	function storeSnapshot(content: string): void {
 		const snapshot = draftStore && session.createSnapshot(content);
 		try {
-			if (snapshot) draftStore.writeDraft(session.entryId, JSON.stringify(snapshot));
+			if (snapshot) draftStore.writeDraft(session.writerId, JSON.stringify(snapshot));
 		} catch {
 			// A full draft store must not prevent the database write, which reports its own error.
 		}
@@ -61,7 +61,7 @@ export function createAutosaver(
 			storeSnapshot(content);
 			const result = await write(content);
 			// A later write has replaced the snapshot, and removes it when it commits.
-			if (writeNumber === writeCount) draftStore?.removeDraft(session.entryId);
+			if (writeNumber === writeCount) draftStore?.removeDraft(session.writerId);
 			error = null;
 			return result;
 		} catch (writeError) {

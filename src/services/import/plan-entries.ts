@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit/array';
 
+import { uuidSchema } from '@common/api/primitives';
 import { formatPhotoReference } from '@common/markdown/photo-references';
 import { MAX_TAG_LENGTH, normalizeTag } from '@common/tags';
 import { toLocalDay } from '@common/time-zone';
@@ -7,7 +8,7 @@ import { toLocalDay } from '@common/time-zone';
 import type { Checkpoint } from '../archive/checkpoint';
 import type { NewEntry } from '../entry/entry-store';
 import { deriveId } from './derive-id';
-import { getBaseName } from './file-index';
+import { getBaseName, removeExtension } from './file-index';
 import { removeAllEscapes } from './readers/escapes';
 import { resolveWrittenDate, toWrittenDateTime } from './resolve-date';
 import { splitText } from './split-text';
@@ -52,10 +53,12 @@ function deriveContentId({ date, body, photos }: SourceEntry, dateOrder: DateOrd
 /** Returns one entry, or several if the text is past the limit. */
 function planParts(source: SourceEntry, id: string, date: NewEntry['date']): PlannedEntry[] {
 	const inlineFiles = source.body.flatMap((part) => (typeof part === 'string' ? [] : part.file));
-	const photos = [...new Set([...inlineFiles, ...source.photos])].map((file, index) => ({
-		id: deriveId(id, String(index), getBaseName(file.path).toLowerCase()),
-		file,
-	}));
+	const photos = [...new Set([...inlineFiles, ...source.photos])].map((file, index) => {
+		const name = getBaseName(file.path).toLowerCase();
+		// Yestern's Markdown names a photo by its id. With another id, a sync would double the photo.
+		const exportedId = id === source.id && uuidSchema.safeParse(removeExtension(name)).data;
+		return { id: exportedId || deriveId(id, String(index), name), file };
+	});
 	const photoIds = new Map(photos.map((photo) => [photo.file, photo.id]));
 	const markdown = source.body.map((part) =>
 		typeof part === 'string'

@@ -1,3 +1,4 @@
+import { RequestError } from '@/errors/request-error';
 import type { JpegOptions, RenderedJpeg } from '@/platform/image-codec/types';
 import type { OpenedUri } from '@/platform/photo-files/types';
 import type { ImageBytes } from '@/types/photo';
@@ -6,6 +7,7 @@ import type { PhotoAddress, PhotoVariant } from '@common/api/photos';
 
 import { getFileName, saveCopy } from './local-files';
 import type { PhotoLibrary } from './photo-library';
+import { isTruncated } from './truncation';
 
 export const COPY_OPTIONS = {
 	thumbnail: { maxEdge: 512, quality: 0.75 },
@@ -43,7 +45,12 @@ function downloadFile(
 ): Promise<ImageBytes | null> {
 	return library.enqueueDownload(async () => {
 		const remote = signal?.aborted ? null : await library.getRemote();
-		return remote && remote.downloadFile(address);
+		const bytes = await remote?.downloadFile(address);
+		if (!bytes) return null;
+		// A captive portal answers 200 with a page, and a proxy can end a response early.
+		const format = detectImageFormat(bytes);
+		if (!format || isTruncated(bytes, format)) throw new RequestError('invalid_response');
+		return bytes;
 	});
 }
 
@@ -66,9 +73,7 @@ export async function downloadCopy(
 	signal?: AbortSignal,
 ): Promise<ImageBytes | null> {
 	const bytes = await downloadFile(library, address, signal);
-	// A captive portal answers 200 with a page.
-	if (!bytes || !detectImageFormat(bytes)) return null;
-	await saveCopy(library, address, bytes);
+	if (bytes) await saveCopy(library, address, bytes);
 	return bytes;
 }
 

@@ -74,6 +74,10 @@ export function applyPage(
 			}
 			const { id, updatedAt } = row;
 			const previous = storedRecords.get(id);
+			if (previous && previous.kind !== remote.state.kind) {
+				skipRow(row, 'damaged');
+				continue;
+			}
 			const state = previous ? mergeRecords(previous.state, remote.state) : remote.state;
 			const needsEncryption = cipher !== null && row.keyId === null;
 			const isPending = needsEncryption || !isEqual(state, remote.state);
