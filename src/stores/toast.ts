@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { describeError } from '@/errors/user-error';
@@ -10,20 +11,17 @@ export interface ToastAction {
 	readonly onPress: () => void;
 }
 
+function presentToast(type: 'info' | 'error', message: string, action?: ToastAction): void {
+	const visibilityTime = action || type === 'error' ? LONG_DURATION_MS : BRIEF_DURATION_MS;
+	Toast.show({ type, text1: message, props: { action }, visibilityTime });
+	// VoiceOver and TalkBack do not announce the role `alert`.
+	AccessibilityInfo.announceForAccessibility(message);
+}
+
 export function showToast(message: string, action?: ToastAction): void {
-	Toast.show({
-		type: 'info',
-		text1: message,
-		props: { action },
-		visibilityTime: action ? LONG_DURATION_MS : BRIEF_DURATION_MS,
-	});
+	presentToast('info', message, action);
 }
 
 export function showErrorToast(error: unknown): void {
-	Toast.show({
-		type: 'error',
-		text1: describeError(error),
-		props: {},
-		visibilityTime: LONG_DURATION_MS,
-	});
+	presentToast('error', describeError(error));
 }

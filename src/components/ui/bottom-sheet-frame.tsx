@@ -1,5 +1,6 @@
+import { noop } from 'es-toolkit/function';
 import { BottomSheet, type BottomSheetRef } from 'heroui-native/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import type { SheetFrameProps } from './sheet-types';
@@ -16,23 +17,42 @@ export function BottomSheetFrame({
 	children,
 }: SheetFrameProps) {
 	const sheetRef = useRef<BottomSheetRef>(null);
+	const scrollRef = useRef<ScrollView>(null);
+	const isDismissed = useRef(false);
 	const maxHeight = useWindowDimensions().height * MAX_BODY_HEIGHT_RATIO;
-	useEffect(() => {
-		void (isOpen ? sheetRef.current?.present() : sheetRef.current?.dismiss());
-	}, [isOpen]);
 
 	const handleDismissal = () => {
+		if (isDismissed.current) return;
+		isDismissed.current = true;
 		if (isOpen) onClose();
 		onClosed();
 	};
+	// A sheet that fails to appear, or is dismissed before it has, sends no `onDidDismiss`.
+	const reportDismissal = useEffectEvent(handleDismissal);
+	useEffect(() => {
+		if (isOpen) {
+			isDismissed.current = false;
+			sheetRef.current?.present().catch(reportDismissal);
+		} else sheetRef.current?.dismiss().then(reportDismissal, reportDismissal);
+	}, [isOpen]);
+
+	// On iOS, a sheet that unmounts while it is presented stays on screen as a snapshot.
+	useLayoutEffect(() => {
+		const sheet = sheetRef.current;
+		return () => {
+			if (isDismissed.current) return;
+			isDismissed.current = true;
+			sheet?.dismiss().catch(noop);
+		};
+	}, []);
+
 	return (
-		<BottomSheet ref={sheetRef} onDidDismiss={handleDismissal}>
+		<BottomSheet ref={sheetRef} scrollableRef={scrollRef} onDidDismiss={handleDismissal}>
 			<BottomSheet.Content aria-label={title} className="px-0 pt-2">
 				{header}
 				<ScrollView
-					nestedScrollEnabled
+					ref={scrollRef}
 					keyboardShouldPersistTaps="handled"
-					automaticallyAdjustKeyboardInsets
 					style={{ maxHeight }}
 				>
 					{children}

@@ -23,6 +23,8 @@ export interface SheetProps
 export function Sheet({ title, description, isOpen, onClose, onClosed, children }: SheetProps) {
 	const Frame = useIsWideLayout() ? ModalFrame : BottomSheetFrame;
 	const [isMounted, setIsMounted] = useState(isOpen);
+	// A swipe removes a native sheet even if `onClose` leaves `isOpen` true; a new key presents it again.
+	const [frameKey, setFrameKey] = useState(0);
 	if (isOpen && !isMounted) setIsMounted(true);
 	if (!isMounted) return null;
 
@@ -38,10 +40,12 @@ export function Sheet({ title, description, isOpen, onClose, onClosed, children 
 	);
 	const unmountFrame = () => {
 		setIsMounted(false);
+		setFrameKey(frameKey + 1);
 		onClosed?.();
 	};
 	return (
 		<Frame
+			key={frameKey}
 			title={title}
 			isOpen={isOpen}
 			onClose={onClose}

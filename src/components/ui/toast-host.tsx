@@ -8,6 +8,7 @@ import type { ToastAction } from '@/stores/toast';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { WindowOverlay } from './window-overlay';
 
 function renderToast({
 	type,
@@ -47,5 +48,10 @@ function renderToast({
 const TOAST_CONFIG = { success: renderToast, info: renderToast, error: renderToast };
 
 export function ToastHost() {
-	return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 12} />;
+	const { top } = useSafeAreaInsets();
+	return (
+		<WindowOverlay>
+			<Toast config={TOAST_CONFIG} topOffset={top + 12} />
+		</WindowOverlay>
+	);
 }
