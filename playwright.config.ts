@@ -24,5 +24,6 @@ export default defineConfig({
 		{ name: 'faults', testDir: 'test/faults', testMatch: '*.spec.ts' },
 		{ name: 'dev', testDir: 'test/dev' },
 		{ name: 'screenshots', testDir: 'test/screenshots', timeout: 300_000 },
+		{ name: 'readme', testDir: 'test/screenshots', testMatch: 'readme-images.ts' },
 	],
 });

@@ -6,6 +6,7 @@ import { captureScreen } from '../support/screenshots';
 import { signIn } from '../support/sign-in';
 
 const SIZE = { width: 1600, height: 1200 };
+const FAILED_UPLOAD = { expectedError: /status of 500/ };
 
 test('photos', async ({ page, server }) => {
 	await signIn(page, await server.createAccount());
@@ -34,10 +35,10 @@ test('photos', async ({ page, server }) => {
 	await page.context().route(/\/photos\?/, (route) => route.fulfill({ status: 500 }));
 	await choosePhotos(page, 'Quick photo', { '4.jpg': await createLandscapeImage(265, SIZE) });
 	await getButton(page, 'Retry').waitFor();
-	await captureScreen(page, 'photos-upload-failed');
+	await captureScreen(page, 'photos-upload-failed', FAILED_UPLOAD);
 	await getButton(page, 'Close editor').click();
-	await captureScreen(page, 'photos-timeline');
+	await captureScreen(page, 'photos-timeline', FAILED_UPLOAD);
 	await page.goto('/settings/photos');
 	await page.getByText('4 photos').waitFor();
-	await captureScreen(page, 'photos-settings');
+	await captureScreen(page, 'photos-settings', FAILED_UPLOAD);
 });

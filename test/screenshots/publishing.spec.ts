@@ -51,7 +51,7 @@ test('publishing, posting and statistics', async ({
 	await reader.goto(url);
 	await captureScreen(reader, 'public-page');
 	await reader.goto(`${url}x`);
-	await captureScreen(reader, 'public-page-missing');
+	await captureScreen(reader, 'public-page-missing', { expectedError: /status of 404/ });
 
 	await chooseShareAction(page, 'Post to a network');
 	await getButton(page, 'Connect Mastodon').click();

@@ -4,6 +4,8 @@ import { createConflict } from '../support/conflict';
 import { captureScreen } from '../support/screenshots';
 import { openAccountPage, signIn, submitCredentials, submitRecoveryCode } from '../support/sign-in';
 
+const FAILED_SYNC = { expectedError: /ERR_FAILED|ERR_INTERNET_DISCONNECTED/ };
+
 test('sign-in, encryption, account and conflict', async ({ page, server, openDevice }) => {
 	const account = await server.createAccount('writer@example.com');
 	await page.goto('/');
@@ -38,7 +40,7 @@ test('sign-in, encryption, account and conflict', async ({ page, server, openDev
 		],
 	]);
 	await page.getByTestId('conflict-banner').waitFor();
-	await captureScreen(page, 'conflict-banner');
+	await captureScreen(page, 'conflict-banner', FAILED_SYNC);
 	await getButton(page, 'Compare versions').click();
 	await captureScreen(page, 'conflict-versions');
 
@@ -48,11 +50,14 @@ test('sign-in, encryption, account and conflict', async ({ page, server, openDev
 	await page.goto('/');
 	await page.route('**/sync*', (route) => route.abort());
 	await writeEntry(page, 'Written on the ferry, with no signal.');
-	await captureScreen(page, 'timeline-sync-glyphs');
+	await captureScreen(page, 'timeline-sync-glyphs', FAILED_SYNC);
 	await getButton(page, 'Changed on two devices').click();
-	await captureScreen(page, 'account');
+	await captureScreen(page, 'account', FAILED_SYNC);
 	await getButton(page, 'Sign out').click();
-	await captureScreen(page, 'sign-out');
+	await captureScreen(page, 'sign-out', FAILED_SYNC);
+	await page.keyboard.press('Escape');
+	await getButton(page, 'Delete account').click();
+	await captureScreen(page, 'delete-account', FAILED_SYNC);
 });
 
 test('first sync, a damaged row and a forgotten password', async ({
