@@ -15,6 +15,10 @@ function restrictImports(files, forbiddenLayers, extraPatterns = []) {
 		regex,
 		message: 'Import violates the layer order in docs/architecture.md.',
 	}));
+	patterns.push({
+		regex: '^es-toolkit(/\\w+)?$',
+		message: 'Metro does not tree-shake; import es-toolkit/<category>/<function>.',
+	});
 	const paths = [
 		{
 			name: 'lucide-react-native',

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 import type { FastifyInstance } from 'fastify';
 
 import { parseRequest } from '@common/api/errors';

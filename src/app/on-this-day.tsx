@@ -1,5 +1,3 @@
-import { createLazyComponent } from '@/components/ui/lazy-component';
+import { createLazyComponent, loadSecondaryScreens } from '@/components/ui/lazy-component';
 
-export default createLazyComponent(
-	async () => (await import('@/components/on-this-day/on-this-day-page')).OnThisDayPage,
-);
+export default createLazyComponent(async () => (await loadSecondaryScreens()).OnThisDayPage);

@@ -1,4 +1,4 @@
-import { throttle } from 'es-toolkit/function';
+import { throttle } from 'es-toolkit/function/throttle';
 
 import { describeError, UserError } from '@/errors/user-error';
 import { startDraftRecovery } from '@/services/entry/draft-recovery';

@@ -1,4 +1,5 @@
-import { noop, throttle } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
+import { throttle } from 'es-toolkit/function/throttle';
 
 import { PHOTO_STATUS_QUERY_KEY } from '@/hooks/use-photo-status';
 import type { Adapters } from '@/platform/adapters/types';

@@ -1,4 +1,5 @@
-import { debounce, throttle } from 'es-toolkit/function';
+import { debounce } from 'es-toolkit/function/debounce';
+import { throttle } from 'es-toolkit/function/throttle';
 
 import { getDeviceValueQueryKey, RECORDS_QUERY_KEY } from '@/hooks/query-keys';
 import { subscribeToEvent } from '@/services/journal';

@@ -1,4 +1,4 @@
-import { escape } from 'es-toolkit/string';
+import { escape } from 'es-toolkit/string/escape';
 
 import { outputFiles } from '@/platform/output-files';
 import type { Journal } from '@/services/journal';

@@ -1,4 +1,5 @@
-import { debounce, noop } from 'es-toolkit/function';
+import { debounce } from 'es-toolkit/function/debounce';
+import { noop } from 'es-toolkit/function/noop';
 
 import { SHARING_QUERY_KEY } from '@/hooks/use-sharing';
 import { ACCOUNT } from '@/services/account/account-values';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 
 import { purgeExpiredTrash } from '@/services/entry/trash-purge';
 import { subscribeToEvent } from '@/services/journal';

@@ -1,5 +1,5 @@
 // The import lives here and not in its screen, which locking or navigating unmounts.
-import { throttle } from 'es-toolkit/function';
+import { throttle } from 'es-toolkit/function/throttle';
 import { create } from 'zustand';
 
 import { importFiles } from '@/platform/import-files';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { create } from 'zustand';
 
 /**

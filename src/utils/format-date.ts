@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { locale } from '@/platform/locale';
 import { DAY_MS, getDeviceTimeZone, getUtcOffset } from '@common/time-zone';

@@ -1,5 +1,3 @@
-import { createLazyComponent } from '@/components/ui/lazy-component';
+import { createLazyComponent, loadSecondaryScreens } from '@/components/ui/lazy-component';
 
-export default createLazyComponent(
-	async () => (await import('@/components/settings/settings-page')).SettingsPage,
-);
+export default createLazyComponent(async () => (await loadSecondaryScreens()).SettingsPage);

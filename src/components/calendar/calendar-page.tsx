@@ -12,11 +12,11 @@ import { Page } from '../layout/page';
 import { Button } from '../ui/button';
 import { ChoiceChips } from '../ui/chip';
 import { IconButton } from '../ui/icon-button';
-import { createLazyComponent } from '../ui/lazy-component';
+import { createLazyComponent, loadSecondaryScreens } from '../ui/lazy-component';
 import { Text } from '../ui/text';
 import { JournalDayPicker } from './journal-day-picker';
 
-const YearView = createLazyComponent(async () => (await import('./year-view')).YearView);
+const YearView = createLazyComponent(async () => (await loadSecondaryScreens()).YearView);
 
 const PERIODS = [
 	{ value: 'month', label: 'Month' },

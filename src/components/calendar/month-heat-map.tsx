@@ -1,6 +1,6 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 import { type DimensionValue, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 

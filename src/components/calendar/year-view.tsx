@@ -1,4 +1,5 @@
-import { clamp, range } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range } from 'es-toolkit/math/range';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -7,12 +7,12 @@ import type { ContextItem } from '@/services/context/context-settings';
 import type { Entry } from '@/types/entry';
 
 import { Chip } from '../ui/chip';
-import { createLazyComponent } from '../ui/lazy-component';
+import { createLazyComponent, loadSecondaryScreens } from '../ui/lazy-component';
 import { MenuSheet } from '../ui/menu-sheet';
 import { Sheet } from '../ui/sheet';
 import { describeContextItems, ITEM_DEFINITIONS } from './context-items';
 
-const ItemEditor = createLazyComponent(async () => (await import('./item-editor')).ItemEditor);
+const ItemEditor = createLazyComponent(async () => (await loadSecondaryScreens()).ItemEditor);
 
 /** A chip for each context item, which edits it, and a last chip that adds a missing one. */
 export function ContextChips({ entry }: { readonly entry: Entry }) {

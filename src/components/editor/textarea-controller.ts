@@ -1,4 +1,4 @@
-import { escape } from 'es-toolkit/string';
+import { escape } from 'es-toolkit/string/escape';
 
 import { MAX_ENTRY_LENGTH } from '@/constants/limits';
 import { toggleBold, toggleItalic } from '@/services/editor/emphasis';

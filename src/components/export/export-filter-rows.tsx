@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Hash from 'lucide-react-native/icons/hash';
 import { useState } from 'react';

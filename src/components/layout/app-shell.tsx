@@ -1,5 +1,6 @@
+import { noop } from 'es-toolkit/function/noop';
 import { Stack } from 'expo-router';
-import { use } from 'react';
+import { use, useEffect } from 'react';
 
 import { CrashBoundary } from '../crash/crash-boundary';
 import { LockBoundary } from '../lock/lock-boundary';
@@ -7,6 +8,7 @@ import { ReminderTapHandler } from '../reminders/reminder-tap-handler';
 import { ExportHost } from '../export/export-host';
 import { SignInRedirect } from '../sign-in/sign-in-redirect';
 import { ConfirmationHost } from '../ui/confirmation-host';
+import { loadSecondaryScreens } from '../ui/lazy-component';
 import { usePalette } from '../ui/palette';
 import { ToastHost } from '../ui/toast-host';
 import { InterfaceProviders } from './interface-providers';
@@ -14,6 +16,8 @@ import type { NavigatorLayoutProps } from './panes';
 import { ShellOverlayContext } from './shell-overlay';
 import { StackLayout } from './stack-layout';
 import { StartupGate } from './startup-gate';
+
+const PRELOAD_DELAY_MS = 1000;
 
 /** Everything that can show journal content. The navigator and its state live outside it. */
 function JournalContent(props: NavigatorLayoutProps) {
@@ -32,6 +36,12 @@ function JournalContent(props: NavigatorLayoutProps) {
 
 function RootStack() {
 	const { background } = usePalette();
+	useEffect(() => {
+		// Phones have them in their bundle. A failure is reported when one of the screens is opened.
+		if (process.env.EXPO_OS !== 'web') return;
+		const timer = setTimeout(() => loadSecondaryScreens().catch(noop), PRELOAD_DELAY_MS);
+		return () => clearTimeout(timer);
+	}, []);
 	return (
 		<Stack
 			layout={(props) => (

@@ -8,14 +8,14 @@ import { useLockStore } from '@/stores/lock-store';
 import { AppMark } from '../ui/app-mark';
 import { Button } from '../ui/button';
 import { IconButton } from '../ui/icon-button';
-import { createLazyComponent } from '../ui/lazy-component';
+import { createLazyComponent, loadSecondaryScreens } from '../ui/lazy-component';
 import { Text } from '../ui/text';
 import { BIOMETRIC_LABELS } from './biometric-labels';
 import { KEY_CLASS_NAME } from './keypad';
 import { PasscodeInput, WRONG_PASSCODE_MESSAGE } from './passcode-input';
 
 const ForgottenPasscodeSheet = createLazyComponent(
-	async () => (await import('./forgotten-passcode-sheet')).ForgottenPasscodeSheet,
+	async () => (await loadSecondaryScreens()).ForgottenPasscodeSheet,
 );
 
 /** Android's Back would otherwise close the page that waits beneath the lock. */

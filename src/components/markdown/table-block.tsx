@@ -1,4 +1,5 @@
-import { clamp, sumBy } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { memo, useMemo } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { twJoin } from 'tailwind-merge';

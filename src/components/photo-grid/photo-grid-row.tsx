@@ -1,5 +1,5 @@
-import { range } from 'es-toolkit/math';
-import { isEqual } from 'es-toolkit/predicate';
+import { range } from 'es-toolkit/math/range';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { memo } from 'react';
 import { View } from 'react-native';
 

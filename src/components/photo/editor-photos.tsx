@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import Expand from 'lucide-react-native/icons/expand';
 import { useEffect, useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';

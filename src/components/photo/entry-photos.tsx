@@ -1,5 +1,5 @@
-import { chunk } from 'es-toolkit/array';
-import { clamp } from 'es-toolkit/math';
+import { chunk } from 'es-toolkit/array/chunk';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 

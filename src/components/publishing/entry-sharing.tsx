@@ -2,12 +2,12 @@ import { useEntryPosts, useKnownPage, usePageRefresh } from '@/hooks/use-sharing
 import { canSync, useAccountStore } from '@/stores/account-store';
 import type { Entry } from '@/types/entry';
 
-import { createLazyComponent } from '../ui/lazy-component';
+import { createLazyComponent, loadSecondaryScreens } from '../ui/lazy-component';
 import { usePublishSheet } from './use-publish-sheet';
 
 const PAGE_LIST_LIFETIME_MS = 30_000;
 
-const SharingCard = createLazyComponent(async () => (await import('./lazy-screens')).SharingCard);
+const SharingCard = createLazyComponent(async () => (await loadSecondaryScreens()).SharingCard);
 
 /** The statistics and links of an entry that is published or posted. */
 export function EntrySharing({ entry }: { readonly entry: Entry }) {

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';

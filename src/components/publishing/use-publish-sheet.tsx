@@ -6,11 +6,11 @@ import { useState } from 'react';
 import { useKnownPage } from '@/hooks/use-sharing';
 import type { Entry } from '@/types/entry';
 
-import { createLazyComponent } from '../ui/lazy-component';
+import { createLazyComponent, loadSecondaryScreens } from '../ui/lazy-component';
 import type { MenuAction } from '../ui/menu-sheet';
 import { Sheet } from '../ui/sheet';
 
-const PublishSteps = createLazyComponent(async () => (await import('./lazy-screens')).PublishSteps);
+const PublishSteps = createLazyComponent(async () => (await loadSecondaryScreens()).PublishSteps);
 
 /** The publish sheet, which the caller renders, and the Share menu's publishing and posting actions. */
 export function usePublishSheet(entry: Entry) {

@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit/array';
+import { countBy } from 'es-toolkit/array/countBy';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { useDeviceValue } from '@/hooks/use-device-value';

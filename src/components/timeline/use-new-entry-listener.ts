@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useOpenJournal } from '@/hooks/use-runtime';

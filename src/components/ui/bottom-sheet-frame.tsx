@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { BottomSheet, type BottomSheetRef } from 'heroui-native/bottom-sheet';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';

@@ -6,6 +6,11 @@ import { ErrorView, LoadingView } from './status-view';
 
 const LOAD_ERROR = new UserError('This part of the app did not load. Check your connection.');
 
+/** Loads the screens and sheets that are not needed at launch and have no heavy library of their own. */
+export function loadSecondaryScreens() {
+	return import('../secondary-screens');
+}
+
 /**
  * Keeps a component out of the first bundle: `createLazyComponent(async () => (await import('./x')).X)`.
  * Unlike `React.lazy`, a failed download can be retried.

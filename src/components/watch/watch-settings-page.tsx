@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import Plus from 'lucide-react-native/icons/plus';
 import Watch from 'lucide-react-native/icons/watch';
 import { useState } from 'react';

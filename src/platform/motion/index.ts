@@ -1,6 +1,6 @@
-import { maxBy } from 'es-toolkit/array';
-import { noop } from 'es-toolkit/function';
-import { withTimeout } from 'es-toolkit/promise';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { noop } from 'es-toolkit/function/noop';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import {
 	getMotionActivityPermissionsAsync,
 	type LocationSubscription,

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 import { clear, delMany, get, promisifyRequest, set, type UseStore } from 'idb-keyval';
 
 import { createBlobForm } from './blob-form';

@@ -1,7 +1,7 @@
 // Bundled separately by scripts/build-sqlite-worker.ts: Metro cannot bundle sqlite-wasm.
 import initializeSqlite from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
-import { retry } from 'es-toolkit/function';
+import { retry } from 'es-toolkit/function/retry';
 
 import { createStatementCache } from './statement-cache';
 import type { SqlConnection, SqlStatement } from './types';

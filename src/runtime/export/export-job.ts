@@ -1,4 +1,4 @@
-import { throttle } from 'es-toolkit/function';
+import { throttle } from 'es-toolkit/function/throttle';
 
 import { describeError } from '@/errors/user-error';
 import type { Progress } from '@/services/archive/checkpoint';

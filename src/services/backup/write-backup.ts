@@ -1,4 +1,5 @@
-import { chunk, groupBy } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { isAnyOf } from '@/db/expressions';
 import { entries, entryRevisions } from '@/db/schema/entries';

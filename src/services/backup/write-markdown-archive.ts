@@ -1,5 +1,5 @@
 import { not } from 'drizzle-orm';
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import { entries } from '@/db/schema/entries';
 import type { Entry } from '@/types/entry';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { z } from 'zod';
 
 import type { Lifecycle } from '@/platform/lifecycle/types';

@@ -1,5 +1,5 @@
-import { minBy } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { minBy } from 'es-toolkit/array/minBy';
+import { range } from 'es-toolkit/math/range';
 import { around, distance } from 'geokdbush';
 import KDBush from 'kdbush';
 

@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 import { z } from 'zod';
 
 import type { DraftStore } from '@/platform/draft-store/types';

@@ -1,5 +1,5 @@
 import { lte, sql } from 'drizzle-orm';
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import { entries } from '@/db/schema/entries';
 import { TRASH_RETENTION_MS } from '@common/api/limits';

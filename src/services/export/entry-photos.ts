@@ -1,5 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Entry } from '@/types/entry';
 import type { ResolvedPhoto } from '@common/markdown/html';

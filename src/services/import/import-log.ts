@@ -1,6 +1,6 @@
 // What undoing needs, kept on this device and committed together with the entries it describes.
 import { like } from 'drizzle-orm';
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 import { z } from 'zod';
 
 import type { Transaction } from '@/db/database';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { uuidSchema } from '@common/api/primitives';
 import { formatPhotoReference } from '@common/markdown/photo-references';

@@ -1,5 +1,7 @@
-import { chunk, maxBy, minBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { chunk } from 'es-toolkit/array/chunk';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { isAnyOf } from '@/db/expressions';
 import { entries } from '@/db/schema/entries';

@@ -1,6 +1,6 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import type { FileEntry } from '@zip.js/zip.js/index-native.cjs';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { PickedFile } from '@/platform/import-files/types';
 import { createTimeSlicer } from '@/utils/time-slice';

@@ -1,5 +1,5 @@
 import { and, between, not, sql } from 'drizzle-orm';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { daySummaries, entries } from '@/db/schema/entries';
 import type { EntryListItem } from '@/types/entry';

@@ -1,5 +1,5 @@
 // A marker on the map stands for one pin or for a cluster of neighbouring pins.
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Bounds, Pin } from '@/types/geography';
 

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 import { z } from 'zod';
 
 import { UserError } from '@/errors/user-error';

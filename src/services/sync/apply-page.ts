@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { records } from '@/db/schema/records';
 import { compileStatement, sqlBuilder } from '@/db/statements';

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import { createTimeSlicer } from '@/utils/time-slice';
 import type { PullResponse } from '@common/api/sync';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 
 import { subscribeToEvent } from '../journal';
 import { pullChanges } from './pull';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 
 import { type PullResponse, pullResponseSchema } from '@common/api/sync';
 

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { chunk } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { chunk } from 'es-toolkit/array/chunk';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { isAnyOf } from '@/db/expressions';
 import { records } from '@/db/schema/records';

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 
 import { getDeviceValue, writeDeviceValue } from '../device-values';
 import { writeEncryptionState } from '../encryption/encryption-state';

@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import { MAX_ENTRY_LENGTH } from '@/constants/limits';
 import type { Transaction } from '@/db/database';

@@ -2,7 +2,8 @@
 // old WAL frames, the FTS5 segments (a delete only adds a tombstone), and now and then the unused
 // part of a page from which a B-tree balance moved the row. Compaction clears them in this order.
 import { sql } from 'drizzle-orm';
-import { debounce, noop } from 'es-toolkit/function';
+import { debounce } from 'es-toolkit/function/debounce';
+import { noop } from 'es-toolkit/function/noop';
 import { z } from 'zod';
 
 import type { Transaction } from '@/db/database';

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { TRASH_RETENTION_DAYS } from '@/constants/limits';
 import { entries } from '@/db/schema/entries';

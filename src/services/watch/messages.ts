@@ -1,5 +1,5 @@
 // Mirrored by targets/watch/Core/Messages.swift. The tests of both read test/fixtures/watch/.
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 import { z } from 'zod';
 
 import { MAX_ENTRY_LENGTH } from '@/constants/limits';

@@ -1,4 +1,4 @@
-import { withTimeout } from 'es-toolkit/promise';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 
 import type { CameraRoll } from '@/platform/camera-roll/types';
 import { getDeviceTimeZone, isKnownTimeZone } from '@common/time-zone';

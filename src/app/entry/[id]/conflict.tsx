@@ -1,5 +1,3 @@
-import { createLazyComponent } from '@/components/ui/lazy-component';
+import { createLazyComponent, loadSecondaryScreens } from '@/components/ui/lazy-component';
 
-export default createLazyComponent(
-	async () => (await import('@/components/conflict/conflict-page')).ConflictPage,
-);
+export default createLazyComponent(async () => (await loadSecondaryScreens()).ConflictPage);

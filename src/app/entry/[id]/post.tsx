@@ -1,5 +1,3 @@
-import { createLazyComponent } from '@/components/ui/lazy-component';
+import { createLazyComponent, loadSecondaryScreens } from '@/components/ui/lazy-component';
 
-export default createLazyComponent(
-	async () => (await import('@/components/publishing/lazy-screens')).PostPage,
-);
+export default createLazyComponent(async () => (await loadSecondaryScreens()).PostPage);

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { Region } from 'react-native-maps';
 
 import type { Bounds, Viewport } from '@/types/geography';

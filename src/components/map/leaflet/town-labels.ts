@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit/function';
+import { debounce } from 'es-toolkit/function/debounce';
 import { type Bounds, bounds, type Map as LeafletMap, Marker } from 'leaflet';
 
 import type { Gazetteer } from '@/services/context/gazetteer';

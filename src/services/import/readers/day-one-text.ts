@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 
 import { mapProseAndCode, removeAllEscapes, removeCode, removeRedundantEscapes } from './escapes';
 import { defineList, defineObject, entryText, optionalText } from './lenient-values';

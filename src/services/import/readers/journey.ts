@@ -1,5 +1,5 @@
-import { once } from 'es-toolkit/function';
-import { sum } from 'es-toolkit/math';
+import { once } from 'es-toolkit/function/once';
+import { sum } from 'es-toolkit/math/sum';
 import { NodeHtmlMarkdown } from 'node-html-markdown';
 
 import { deriveId } from '../derive-id';

@@ -1,6 +1,6 @@
 // Schemas for other programs' files, in which a number may be a string and any value may be absent.
-import { mapKeys } from 'es-toolkit/object';
-import { isPlainObject } from 'es-toolkit/predicate';
+import { mapKeys } from 'es-toolkit/object/mapKeys';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 import { z } from 'zod';
 
 const scalarText = z.union([z.string(), z.number(), z.boolean()]).transform(String);

@@ -1,6 +1,6 @@
-import { mapKeys } from 'es-toolkit/object';
-import { isPlainObject } from 'es-toolkit/predicate';
-import { attempt } from 'es-toolkit/util';
+import { mapKeys } from 'es-toolkit/object/mapKeys';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
+import { attempt } from 'es-toolkit/util/attempt';
 import { parse } from 'yaml';
 import type { z } from 'zod';
 

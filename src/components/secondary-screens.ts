@@ -1,0 +1,26 @@
+// One chunk: Metro moves a module that two chunks share into the first download.
+export { AccountPage } from './account/account-page';
+export { YearView } from './calendar/year-view';
+export { ConflictPage } from './conflict/conflict-page';
+export { ContextSettingsPage } from './context/context-settings-page';
+export { ItemEditor } from './context/item-editor';
+export { EncryptionPage } from './encryption/encryption-page';
+export { HistoryPage } from './history/history-page';
+export { ForgottenPasscodeSheet } from './lock/forgotten-passcode-sheet';
+export { LockSettingsPage } from './lock/lock-settings-page';
+export { OnThisDayPage } from './on-this-day/on-this-day-page';
+export { PhotosPage } from './photo-grid/photos-page';
+export { PhotoSettingsPage } from './photo/photo-settings-page';
+export { MastodonPage } from './posting/mastodon-page';
+export { PostPage } from './posting/post-page';
+export { PublishSteps } from './publishing/publish-steps';
+export { PublishedPage } from './publishing/published-page';
+export { SharingCard } from './publishing/sharing-card';
+export { RemindersPage } from './reminders/reminders-page';
+export { AppearancePage } from './settings/appearance-page';
+export { SettingsPage } from './settings/settings-page';
+export { SignInPage } from './sign-in/sign-in-page';
+export { TagPage } from './tags/tag-page';
+export { TagsPage } from './tags/tags-page';
+export { TrashPage } from './trash/trash-page';
+export { WatchSettingsPage } from './watch/watch-settings-page';
