@@ -27,6 +27,10 @@ exports.createAppConfig = (root) => ({
 		appleTeamId: APPLE_TEAM_ID,
 		bundleIdentifier: APPLICATION_ID,
 		supportsTablet: true,
+		infoPlist: {
+			NSLocalNetworkUsageDescription:
+				'Yestern syncs with your server when that server is on your own network.',
+		},
 	},
 	android: {
 		package: APPLICATION_ID,
@@ -97,6 +101,9 @@ exports.createAppConfig = (root) => ({
 		],
 		['@bacons/apple-targets', { root: `${root}/targets` }],
 		'expo-font',
-		'expo-localization',
+		// The interface is English, which a phone set to Arabic or Hebrew would otherwise mirror.
+		['expo-localization', { supportsRTL: false }],
+		// Android cannot allow HTTP by address range; `serverUrlSchema` limits it to private addresses.
+		['expo-build-properties', { android: { usesCleartextTraffic: true } }],
 	],
 });

@@ -61,15 +61,13 @@ function readUsageStrings(plistFile) {
 	);
 }
 
+function queryAutolinking(command, platform = 'android', directory = '.') {
+	const parameters = ['expo-modules-autolinking', command, '--platform', platform, '--json'];
+	return JSON.parse(runCommand(parameters, path.resolve(directory)));
+}
+
 /** Gradle merges these into the app's manifest. */
 function listLibraryManifests() {
-	const queryAutolinking = (command) =>
-		JSON.parse(
-			runCommand(
-				['expo-modules-autolinking', command, '--platform', 'android', '--json'],
-				process.cwd(),
-			),
-		);
 	return [
 		...queryAutolinking('resolve').modules.flatMap(({ projects }) => projects),
 		...Object.values(queryAutolinking('react-native-config').dependencies).map(
@@ -153,6 +151,7 @@ describe('permissions', { timeout: PREBUILD_TIMEOUT_MS }, () => {
 		expect(readUsageStrings('ios/Yestern/Info.plist')).toEqual({
 			NSCameraUsageDescription: ownText,
 			NSFaceIDUsageDescription: ownText,
+			NSLocalNetworkUsageDescription: ownText,
 			NSLocationWhenInUseUsageDescription: ownText,
 			NSMotionUsageDescription: ownText,
 			NSPhotoLibraryUsageDescription: expect.stringContaining('watch'),
@@ -181,4 +180,24 @@ describe('permissions', { timeout: PREBUILD_TIMEOUT_MS }, () => {
 				names.delete(element.getAttribute('android:name'));
 		expect([...names].sort()).toEqual(Object.keys(ANDROID_PERMISSIONS));
 	});
+});
+
+// The library's Android module is a template that does not compile against its own specification.
+it.each(['.', 'dev'])(
+	'the project in %s links the watch library on iOS only',
+	(directory) => {
+		const listLibraries = (platform) =>
+			Object.keys(queryAutolinking('react-native-config', platform, directory).dependencies);
+		expect(listLibraries('ios')).toContain('react-native-watch-connectivity');
+		expect(listLibraries('android')).not.toContain('react-native-watch-connectivity');
+	},
+	PREBUILD_TIMEOUT_MS,
+);
+
+it('both phones may reach a server on the local network over HTTP', () => {
+	const [application] = listElements('android/app/src/main/AndroidManifest.xml', 'application');
+	expect(application.getAttribute('android:usesCleartextTraffic')).toBe('true');
+	expect(readFileSync(path.join(projectDirectory, 'ios/Yestern/Info.plist'), 'utf8')).toMatch(
+		/NSAllowsLocalNetworking<\/key>\s*<true/,
+	);
 });
