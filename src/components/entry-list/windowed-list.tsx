@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { ListWindowQuery } from '@/hooks/use-list-window';
 
 import { FLOATING_BUTTON_CLEARANCE } from '../layout/page';
+import { ListCell } from '../ui/list-cell';
 import { ErrorView, LoadingView } from '../ui/status-view';
 
 const CONTENT_STYLE = { paddingBottom: FLOATING_BUTTON_CLEARANCE };
@@ -72,6 +73,7 @@ export function WindowedList<Row>({
 			{/* In a browser, this confines the layout of each recycled row to the list. */}
 			<View className="absolute inset-0 web:contain-strict">
 				<FlashList
+					CellRendererComponent={ListCell}
 					ref={listRef}
 					testID="windowed-list"
 					data={error ? undefined : rows}

@@ -6,6 +6,7 @@ import type { MapSelection } from '@/services/map/pins';
 import { formatCount } from '@/utils/format-number';
 
 import { Card } from '../ui/card';
+import { ListCell } from '../ui/list-cell';
 import { ListRow } from '../ui/list-row';
 import { ErrorView, LoadingView } from '../ui/status-view';
 
@@ -15,6 +16,7 @@ export function PlaceList({ onSelect }: { readonly onSelect: (selection: MapSele
 	if (error) return <ErrorView error={error} onRetry={refetch} />;
 	return (
 		<FlashList
+			CellRendererComponent={ListCell}
 			data={places}
 			ListEmptyComponent={<LoadingView />}
 			renderItem={({ item: { placeName, entryCount } }) => (

@@ -4,6 +4,7 @@ import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 import type { Mark, Span } from '@common/markdown/spans';
 import { isRightToLeftText } from '@common/markdown/text-direction';
 
+import { getInputProps } from '../ui/input-props';
 import { type InlineProps, LinkText, ScriptText } from './inline-elements';
 import { HashtagPressContext, type MarkdownTheme, useMarkdownTheme } from './markdown-context';
 
@@ -46,8 +47,10 @@ function getSpanStyle(
 
 function HashtagText({ tag, text, style }: InlineProps & { readonly tag: string }) {
 	const onPress = use(HashtagPressContext);
+	if (!onPress) return <Text style={style}>{text}</Text>;
+	const openTag = () => onPress(tag);
 	return (
-		<Text role={onPress && 'link'} style={style} onPress={onPress && (() => onPress(tag))}>
+		<Text role="link" style={style} onPress={openTag} {...getInputProps('link', openTag)}>
 			{text}
 		</Text>
 	);

@@ -13,6 +13,7 @@ import { useAccountStore } from '@/stores/account-store';
 
 import { Page } from '../layout/page';
 import { Button } from '../ui/button';
+import { ListCell } from '../ui/list-cell';
 import { Notice } from '../ui/notice';
 import { Sheet } from '../ui/sheet';
 import { ErrorView, LoadingView, StatusView } from '../ui/status-view';
@@ -41,6 +42,7 @@ function PublishedList({ pages, onSelect }: PublishedListProps) {
 	}
 	return (
 		<FlashList
+			CellRendererComponent={ListCell}
 			data={pages}
 			keyExtractor={({ slug }) => slug}
 			renderItem={({ item }) => (

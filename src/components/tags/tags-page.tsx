@@ -15,6 +15,7 @@ import { formatNumber } from '@/utils/format-number';
 import { Page } from '../layout/page';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
+import { ListCell } from '../ui/list-cell';
 import { ErrorView, LoadingView, StatusView } from '../ui/status-view';
 import { Text } from '../ui/text';
 import { TextField } from '../ui/text-field';
@@ -91,6 +92,7 @@ export function TagsPage() {
 			</View>
 			{menuElements}
 			<FlashList
+				CellRendererComponent={ListCell}
 				data={tags}
 				keyExtractor={({ tag }) => tag}
 				renderItem={({ item, index }) => (

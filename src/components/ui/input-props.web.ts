@@ -3,9 +3,15 @@ import type { KeyboardEvent, MouseEvent } from 'react';
 import type * as NativeModule from './input-props';
 
 export const getInputProps: typeof NativeModule.getInputProps = (role, onPress, onLongPress) => ({
-	// react-native-web activates only buttons with Space.
+	// react-native-web activates only buttons with Space, and no link without an `href`.
 	onKeyDown(event: KeyboardEvent) {
-		if (event.key !== ' ' || role === 'button' || event.target !== event.currentTarget) return;
+		const activationKey = role === 'link' ? 'Enter' : ' ';
+		if (
+			event.key !== activationKey ||
+			role === 'button' ||
+			event.target !== event.currentTarget
+		)
+			return;
 		event.preventDefault();
 		onPress?.();
 	},
