@@ -1,5 +1,10 @@
 // Offsets come from numeric Intl fields: the date libraries need `longOffset`, which Hermes lacks.
+import { listTimeZoneNames } from './time-zone-names';
+
 export const DAY_MS = 86_400_000;
+const HOUR_MS = 3_600_000;
+/** Hermes on iOS knows none of these zones. The number is in hours west of UTC. */
+const FIXED_ZONE_PATTERN = /^Etc\/GMT([+-](?:[1-9]|1[0-2])|-1[34])$/;
 
 const formatters = new Map<string, Intl.DateTimeFormat | null>();
 
@@ -21,12 +26,15 @@ function createFormatter(timeZone: string): Intl.DateTimeFormat | null {
 }
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat | null {
-	if (!formatters.has(timeZone)) formatters.set(timeZone, createFormatter(timeZone));
+	if (!formatters.has(timeZone)) {
+		const formatter = listTimeZoneNames(timeZone).map(createFormatter).find(Boolean);
+		formatters.set(timeZone, formatter ?? null);
+	}
 	return formatters.get(timeZone) ?? null;
 }
 
 export function isKnownTimeZone(timeZone: string): boolean {
-	return getFormatter(timeZone) !== null;
+	return FIXED_ZONE_PATTERN.test(timeZone) || getFormatter(timeZone) !== null;
 }
 
 export function getDeviceTimeZone(): string {
@@ -35,6 +43,8 @@ export function getDeviceTimeZone(): string {
 
 /** Milliseconds east of UTC at `time`; 0 for a `timeZone` that this device does not know. */
 export function getUtcOffset(time: number, timeZone: string): number {
+	const fixedZone = FIXED_ZONE_PATTERN.exec(timeZone);
+	if (fixedZone) return -Number(fixedZone[1]) * HOUR_MS;
 	const parts = getFormatter(timeZone)?.format(time).match(/\d+/g);
 	if (!parts) return 0;
 	const [month = 1, day = 1, year = 1970, hour = 0, minute = 0, second = 0] = parts.map(Number);
