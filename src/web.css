@@ -6,6 +6,12 @@ html {
 	font-synthesis-weight: none;
 }
 
+/* As on phones, a larger text size leaves margins and corners as they are. */
+:root {
+	--spacing: 4px;
+	--radius: 8px;
+}
+
 html.dark {
 	color-scheme: dark;
 }

@@ -4,6 +4,8 @@ import type { TextStyle } from 'react-native';
 import { ENTRY_FONTS, type FontFaces } from '@/platform/fonts';
 import { usePreferenceStore } from '@/stores/preference-store';
 
+import { useBrowserTextScale } from './use-browser-text-scale';
+
 const LINE_HEIGHT_RATIO = 1.75;
 
 export interface EntryFont {
@@ -15,7 +17,8 @@ export interface EntryFont {
 
 /** The writer's chosen font, which is already loaded. */
 export function useEntryFont(): EntryFont {
-	const { fontFamily, fontSize } = usePreferenceStore();
+	const { fontFamily, fontSize: chosenSize } = usePreferenceStore();
+	const fontSize = chosenSize * useBrowserTextScale();
 	return useMemo(() => {
 		const { faces } = ENTRY_FONTS[fontFamily];
 		const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);

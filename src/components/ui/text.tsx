@@ -6,7 +6,7 @@ const getTextClassName = tv({
 	variants: {
 		variant: {
 			title: 'font-display text-5xl leading-tight',
-			heading: 'font-display text-3xl',
+			heading: 'font-display text-3xl web:text-[min(1.875rem,39px)]',
 			subheading: 'font-display text-xl',
 			body: 'font-normal text-base',
 			strong: 'font-medium text-base',
@@ -27,6 +27,8 @@ const getTextClassName = tv({
 });
 
 const HEADING_LEVELS: Readonly<Record<string, number>> = { title: 1, heading: 2 };
+/** Headings start large; any larger, single words would break across lines. */
+const MAX_HEADING_SCALE = 1.3;
 
 export type TextProps = NativeTextProps & VariantProps<typeof getTextClassName>;
 
@@ -34,7 +36,9 @@ export function Text({ variant, tone, className, ...props }: TextProps) {
 	const level = variant && HEADING_LEVELS[variant];
 	return (
 		<NativeText
-			{...(level ? { role: 'heading', 'aria-level': level } : undefined)}
+			{...(level
+				? { role: 'heading', 'aria-level': level, maxFontSizeMultiplier: MAX_HEADING_SCALE }
+				: undefined)}
 			className={getTextClassName({ variant, tone, className })}
 			{...props}
 		/>
