@@ -4,14 +4,8 @@ import { type ContextItem, getContextToggle } from '@/services/context/context-s
 
 import { Page } from '../layout/page';
 import { ListRow, SwitchRow } from '../ui/list-row';
-import { LabelledGroup, RowGroup } from '../ui/row-group';
-import { Text } from '../ui/text';
+import { RowGroup } from '../ui/row-group';
 import { ITEM_DEFINITIONS } from './context-items';
-
-const CREDITS = [
-	'Climate averages: WMO Member Nations, Climatological Standard Normals (via NOAA NCEI), and Deutscher Wetterdienst; values selected and processed.',
-	'Town names: GeoNames, CC BY 4.0. World map: Natural Earth.',
-];
 
 interface SourceRowProps {
 	readonly item: ContextItem;
@@ -68,13 +62,6 @@ export function ContextSettingsPage() {
 					isAvailable={musicSource.isAvailable}
 				/>
 			</RowGroup>
-			<LabelledGroup label="Credits">
-				{CREDITS.map((credit) => (
-					<Text key={credit} variant="caption" className="px-1">
-						{credit}
-					</Text>
-				))}
-			</LabelledGroup>
 		</Page>
 	);
 }

@@ -1,13 +1,13 @@
-import Constants from 'expo-constants';
 import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Type from 'lucide-react-native/icons/type';
 
 import { ENTRY_FONTS } from '@/platform/fonts';
 import { usePreferenceStore } from '@/stores/preference-store';
 
-import { DataSection } from '../export/data-section';
 import { AccountSettings } from '../account/account-settings';
+import { DataSection } from '../export/data-section';
 import { Page } from '../layout/page';
 import { PrivacySettings } from '../lock/privacy-settings';
 import { PhotoSettingsRow } from '../photo/photo-settings-row';
@@ -16,7 +16,6 @@ import { SharingSettings } from '../publishing/sharing-settings';
 import { RemindersSettingsRow } from '../reminders/reminders-settings-row';
 import { ListRow } from '../ui/list-row';
 import { RowGroup } from '../ui/row-group';
-import { Text } from '../ui/text';
 import { WatchSettingsRow } from '../watch/watch-settings-row';
 
 export function SettingsPage() {
@@ -31,6 +30,11 @@ export function SettingsPage() {
 					description={`${ENTRY_FONTS[fontFamily].label}, size ${fontSize}`}
 					onPress={() => router.navigate('/settings/appearance')}
 				/>
+				<RemindersSettingsRow />
+				<PromptSettingsRow />
+				<WatchSettingsRow />
+			</RowGroup>
+			<RowGroup label="In each entry">
 				<ListRow
 					icon={MapPin}
 					title="Context"
@@ -38,16 +42,18 @@ export function SettingsPage() {
 					onPress={() => router.navigate('/settings/context')}
 				/>
 				<PhotoSettingsRow />
-				<RemindersSettingsRow />
-				<PromptSettingsRow />
-				<WatchSettingsRow />
 			</RowGroup>
 			<PrivacySettings />
-			<SharingSettings />
 			<DataSection />
-			<Text variant="caption" className="text-center">
-				Yestern {Constants.expoConfig?.version}
-			</Text>
+			<SharingSettings />
+			<RowGroup>
+				<ListRow
+					icon={Info}
+					title="About Yestern"
+					description="Version, credits and licences"
+					onPress={() => router.navigate('/settings/about')}
+				/>
+			</RowGroup>
 		</Page>
 	);
 }
