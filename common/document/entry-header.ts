@@ -1,5 +1,6 @@
 import { formatContext } from '../context-format';
 import { getUtcOffset } from '../time-zone';
+import { createWallTimeFormatter } from '../wall-time-format';
 import type { DocumentEntry, DocumentLocale } from './types';
 
 type EntryTime = Pick<DocumentEntry, 'createdAt' | 'timeZone'>;
@@ -21,16 +22,15 @@ const EMPTY_CONTEXT = {
 /** Keyed by identity, so a caller that reuses its locale object reuses the formatters. */
 const formattersByLocale = new WeakMap<DocumentLocale, Formatters>();
 
-function createFormatters({ languageTag, uses24HourClock }: DocumentLocale) {
-	const createFormatter = (options: Intl.DateTimeFormatOptions) =>
-		new Intl.DateTimeFormat(languageTag, { ...options, calendar: 'gregory', timeZone: 'UTC' });
+function createFormatters(locale: DocumentLocale) {
 	return {
-		date: createFormatter({ year: 'numeric', month: 'long', day: 'numeric' }),
-		weekday: createFormatter({ weekday: 'long' }),
-		time: createFormatter({
-			timeStyle: 'short',
-			hour12: uses24HourClock === undefined ? undefined : !uses24HourClock,
+		formatDate: createWallTimeFormatter(locale, {
+			year: 'numeric',
+			month: 'long',
+			day: 'numeric',
 		}),
+		formatWeekday: createWallTimeFormatter(locale, { weekday: 'long' }),
+		formatTime: createWallTimeFormatter(locale, { hasTime: true }),
 	};
 }
 
@@ -40,9 +40,9 @@ export function formatEntryTime({ createdAt, timeZone }: EntryTime, locale: Docu
 	formattersByLocale.set(locale, formatters);
 	const wallTime = createdAt + getUtcOffset(createdAt, timeZone);
 	return {
-		date: formatters.date.format(wallTime),
-		weekday: formatters.weekday.format(wallTime),
-		time: formatters.time.format(wallTime),
+		date: formatters.formatDate(wallTime),
+		weekday: formatters.formatWeekday(wallTime),
+		time: formatters.formatTime(wallTime),
 	};
 }
 

@@ -1,10 +1,8 @@
 import type { ContextLocale, formatContext } from '../context-format';
 import type { HtmlOptions } from '../markdown/html';
+import type { ClockLocale } from '../wall-time-format';
 
-export interface DocumentLocale extends ContextLocale {
-	/** Undefined leaves the choice to `languageTag`. */
-	readonly uses24HourClock?: boolean;
-}
+export type DocumentLocale = ContextLocale & ClockLocale;
 
 /** An entry as plain data. Whatever is omitted is not rendered. */
 export interface DocumentEntry {

@@ -2,19 +2,11 @@ import { memoize } from 'es-toolkit/function/memoize';
 
 import { locale } from '@/platform/locale';
 import { DAY_MS, getDeviceTimeZone, getUtcOffset } from '@common/time-zone';
-
-const hour12 = locale.uses24HourClock === undefined ? undefined : !locale.uses24HourClock;
+import { createWallTimeFormatter, type WallTimeFields } from '@common/wall-time-format';
 
 const DATE_STYLES = {
-	time: { timeStyle: 'short', hour12 },
-	dateTime: {
-		year: 'numeric',
-		month: 'short',
-		day: 'numeric',
-		hour: 'numeric',
-		minute: '2-digit',
-		hour12,
-	},
+	time: { hasTime: true },
+	dateTime: { year: 'numeric', month: 'short', day: 'numeric', hasTime: true },
 	short: { year: 'numeric', month: 'short', day: 'numeric' },
 	full: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
 	fullWithoutYear: { weekday: 'long', month: 'long', day: 'numeric' },
@@ -23,22 +15,17 @@ const DATE_STYLES = {
 	shortMonth: { month: 'short' },
 	weekday: { weekday: 'long' },
 	shortWeekday: { weekday: 'short' },
-} satisfies Record<string, Intl.DateTimeFormatOptions>;
+} satisfies Record<string, WallTimeFields>;
 
 type DateStyle = keyof typeof DATE_STYLES;
 
-const getFormatter = memoize(
-	(style: DateStyle) =>
-		new Intl.DateTimeFormat(locale.languageTag, {
-			...DATE_STYLES[style],
-			calendar: 'gregory',
-			timeZone: 'UTC',
-		}),
+const getFormatter = memoize((style: DateStyle) =>
+	createWallTimeFormatter(locale, DATE_STYLES[style]),
 );
 
 /** Formats `yyyy-MM-dd` in the device's locale. */
 export function formatLocalDay(localDay: string, style: DateStyle): string {
-	return getFormatter(style).format(Date.parse(localDay));
+	return getFormatter(style)(Date.parse(localDay));
 }
 
 /** Formats Unix milliseconds as the wall-clock time in `timeZone`. */
@@ -47,18 +34,18 @@ export function formatInstant(
 	style: DateStyle,
 	timeZone = getDeviceTimeZone(),
 ): string {
-	return getFormatter(style).format(time + getUtcOffset(time, timeZone));
+	return getFormatter(style)(time + getUtcOffset(time, timeZone));
 }
 
 /** Formats `HH:mm` with the device's 12- or 24-hour clock. */
 export function formatTimeOfDay(timeOfDay: string): string {
-	return getFormatter('time').format(Date.parse(`1970-01-01T${timeOfDay}Z`));
+	return getFormatter('time')(Date.parse(`1970-01-01T${timeOfDay}Z`));
 }
 
 /** `weekday` counts from Sunday = 0. */
 export function formatWeekday(weekday: number, style: 'weekday' | 'shortWeekday'): string {
 	// 4 January 1970 was a Sunday.
-	return getFormatter(style).format((3 + weekday) * DAY_MS);
+	return getFormatter(style)((3 + weekday) * DAY_MS);
 }
 
 function countDaysSince(localDay: string, today: string): number {
