@@ -1,11 +1,12 @@
 import { type Coords, type DoneCallback, GridLayer } from 'leaflet';
 
 import type { Ring } from './atlas';
-import { toLeafletBounds } from './viewport';
 
 const TILE_SIZE = 256;
 /** Outlines are clipped this far outside a tile, so that the clipped edges are not drawn on it. */
 const TILE_MARGIN = 4;
+/** The fraction of the world's height below which land fades, because Mercator cuts Antarctica off. */
+const FADE_START = 0.85;
 
 export interface LandColors {
 	readonly fill: string;
@@ -47,6 +48,18 @@ function traceRing(context: CanvasRenderingContext2D, { coordinates }: Ring, til
 	}
 }
 
+function fadeSouthernEdge(context: CanvasRenderingContext2D, tile: Coords): void {
+	const toTileY = (y: number) => (y * 2 ** tile.z - tile.y) * TILE_SIZE;
+	if (toTileY(FADE_START) >= TILE_SIZE) return;
+	const gradient = context.createLinearGradient(0, toTileY(FADE_START), 0, toTileY(1));
+	gradient.addColorStop(0, 'transparent');
+	gradient.addColorStop(1, 'black');
+	context.globalAlpha = 1;
+	context.globalCompositeOperation = 'destination-out';
+	context.fillStyle = gradient;
+	context.fillRect(0, 0, TILE_SIZE, TILE_SIZE);
+}
+
 function drawTile(
 	canvas: HTMLCanvasElement,
 	rings: readonly Ring[],
@@ -71,6 +84,7 @@ function drawTile(
 	context.globalAlpha = 0.45;
 	context.lineWidth = 0.5;
 	context.stroke();
+	fadeSouthernEdge(context, tile);
 }
 
 /** Draws land and borders as canvas tiles. A vector layer would reproject every point on each move. */
@@ -80,8 +94,6 @@ export class LandLayer extends GridLayer {
 		private readonly colors: LandColors,
 	) {
 		super({
-			noWrap: true,
-			bounds: toLeafletBounds({ south: -90, west: -180, north: 90, east: 180 }),
 			updateWhenIdle: false,
 			updateWhenZooming: false,
 			updateInterval: 50,
