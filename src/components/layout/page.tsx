@@ -1,5 +1,4 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import Feather from 'lucide-react-native/icons/feather';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,8 +8,8 @@ import { navigateBack } from '@/hooks/use-entry-navigation';
 import { useIsWideLayout } from '@/hooks/use-layout';
 
 import { IconButton } from '../ui/icon-button';
-import { StatusView } from '../ui/status-view';
 import { Text } from '../ui/text';
+import { EmptyPane } from './empty-pane';
 import { FormScrollView } from './keyboard';
 import { LIST_PANE_WIDTH, useHasDetailPane } from './panes';
 
@@ -143,11 +142,7 @@ export function Page({
 					</View>
 				) : null}
 			</View>
-			{hasEmptyPane && (
-				<View className="flex-1">
-					<StatusView icon={Feather} message="Choose an entry to read it here." />
-				</View>
-			)}
+			{hasEmptyPane && <EmptyPane />}
 		</View>
 	);
 }
