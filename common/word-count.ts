@@ -18,8 +18,13 @@ function classifyCharacter(character: string): CharacterClass {
 	return LETTER.test(character) ? 'letter' : 'symbol';
 }
 
+const ASCII_CLASSES = Array.from({ length: 0x80 }, (_, codePoint) =>
+	classifyCharacter(String.fromCharCode(codePoint)),
+);
+
 function getCharacterClass(codePoint: number): CharacterClass {
-	let characterClass = classByCodePoint.get(codePoint);
+	let characterClass =
+		codePoint < 0x80 ? ASCII_CLASSES[codePoint] : classByCodePoint.get(codePoint);
 	if (characterClass === undefined) {
 		characterClass = classifyCharacter(String.fromCodePoint(codePoint));
 		classByCodePoint.set(codePoint, characterClass);

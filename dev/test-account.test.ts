@@ -15,6 +15,6 @@ it('gives the test login one copy of the demo journal, in the format that the ap
 	const login = await createApiClient(server.url).sendRequest('POST', '/auth/login', TEST_LOGIN);
 	const { rows } = (await createApiClient(server.url, login.body.token).pullRecords()).body;
 	expect(await Promise.all(rows.map((row) => decodeRow(null, row)))).toMatchObject(
-		createDemoEntries(Date.now()).map(({ text }) => ({ texts: [{ text }] })),
+		createDemoEntries(Date.now()).map(({ text }) => ({ state: { texts: [{ text }] } })),
 	);
 });
