@@ -56,6 +56,7 @@ export function PasswordForm({ needsCurrentPassword, onSaved }: PasswordFormProp
 					secureTextEntry
 					autoCapitalize="none"
 					autoComplete="current-password"
+					autoFocus
 				/>
 			)}
 			<FormField
@@ -66,6 +67,7 @@ export function PasswordForm({ needsCurrentPassword, onSaved }: PasswordFormProp
 				secureTextEntry
 				autoCapitalize="none"
 				autoComplete="new-password"
+				autoFocus={!needsCurrentPassword}
 				onSubmitEditing={() => void submitForm()}
 			/>
 			{!hasErrorCode(change.error, 'invalid_credentials') && (

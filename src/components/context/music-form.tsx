@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { z } from 'zod';
 
 import { labelSchema } from '@/services/context/context-input';
@@ -18,7 +20,8 @@ const formSchema = z
 	});
 
 export function MusicForm({ entry: { context }, onSave }: ItemFormProps) {
-	const { control, handleSubmit, setFocus } = useForm({
+	const artistRef = useRef<TextInput>(null);
+	const { control, handleSubmit } = useForm({
 		resolver: zodResolver(formSchema),
 		defaultValues: {
 			musicTitle: context.musicTitle ?? '',
@@ -33,10 +36,11 @@ export function MusicForm({ entry: { context }, onSave }: ItemFormProps) {
 				name="musicTitle"
 				label="Title"
 				enterKeyHint="next"
-				onSubmitEditing={() => setFocus('musicArtist')}
+				onSubmitEditing={() => artistRef.current?.focus()}
 			/>
 			<FormField
 				control={control}
+				ref={artistRef}
 				name="musicArtist"
 				label="Artist"
 				enterKeyHint="done"

@@ -43,6 +43,7 @@ export function MailCodeForm({ flow, email, children }: MailCodeFormProps) {
 					description="The link and the code work for 15 minutes."
 					inputMode="numeric"
 					autoComplete="one-time-code"
+					autoFocus
 					onSubmitEditing={() => void submitCode()}
 				/>
 				<SignInFailure error={flow.error} />

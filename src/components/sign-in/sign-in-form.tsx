@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Server from 'lucide-react-native/icons/server';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 import { z } from 'zod';
 
 import type { SignInFlow } from '@/hooks/use-sign-in';
@@ -32,6 +32,8 @@ export function SignInForm({ flow, children }: SignInFormProps) {
 	const [isServerEditable, setIsServerEditable] = useState(
 		!serverUrlSchema.safeParse(serverUrl).success,
 	);
+	const emailRef = useRef<TextInput>(null);
+	const passwordRef = useRef<TextInput>(null);
 	const form = useForm({
 		resolver: zodResolver(passwordFormSchema),
 		defaultValues: { serverUrl: serverUrl ?? '', email: account?.email ?? '', password: '' },
@@ -54,7 +56,7 @@ export function SignInForm({ flow, children }: SignInFormProps) {
 					: 'A private journal that never loses a word. New here? An emailed link creates your account.'
 			}
 		>
-			<View className="gap-4">
+			<View role="form" className="gap-4">
 				{isServerEditable && (
 					<FormField
 						control={form.control}
@@ -66,11 +68,12 @@ export function SignInForm({ flow, children }: SignInFormProps) {
 						autoCorrect={false}
 						autoFocus={serverUrl !== null}
 						enterKeyHint="next"
-						onSubmitEditing={() => form.setFocus('email')}
+						onSubmitEditing={() => emailRef.current?.focus()}
 					/>
 				)}
 				<FormField
 					control={form.control}
+					ref={emailRef}
 					name="email"
 					label="Email"
 					placeholder="name@example.com"
@@ -79,10 +82,11 @@ export function SignInForm({ flow, children }: SignInFormProps) {
 					autoCapitalize="none"
 					autoCorrect={false}
 					enterKeyHint="next"
-					onSubmitEditing={() => form.setFocus('password')}
+					onSubmitEditing={() => passwordRef.current?.focus()}
 				/>
 				<FormField
 					control={form.control}
+					ref={passwordRef}
 					name="password"
 					label="Password"
 					secureTextEntry

@@ -29,7 +29,8 @@ export function Button({
 	const tone = variant === 'primary' || variant === 'danger' ? 'inverse' : 'foreground';
 	return (
 		<HeroButton
-			aria-label={label}
+			// The spinner's label must not join the name.
+			aria-label={isBusy ? label : undefined}
 			aria-busy={isBusy}
 			variant={variant === 'secondary' ? 'tertiary' : variant}
 			size={isCompact ? 'sm' : 'md'}
