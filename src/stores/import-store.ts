@@ -1,4 +1,5 @@
 // The import lives here and not in its screen, which locking or navigating unmounts.
+import { noop } from 'es-toolkit/function/noop';
 import { throttle } from 'es-toolkit/function/throttle';
 import { create } from 'zustand';
 
@@ -12,6 +13,8 @@ import { undoImport, type UndoResult } from '@/services/import/undo-import';
 import { type Journal, subscribeToEvent } from '@/services/journal';
 import type { PhotoLibrary } from '@/services/photo/photo-library';
 import { formatCount } from '@/utils/format-number';
+
+import { registerPendingSave } from './pending-saves';
 
 const PROGRESS_INTERVAL_MS = 150;
 
@@ -81,12 +84,14 @@ async function runTask(
 		{ signal: stepSignal },
 	);
 	showStep(step);
-	const nextStep = await task({ signal: taskController.signal, onProgress }).catch(
+	const completion = task({ signal: taskController.signal, onProgress }).catch(
 		(error: unknown): ImportStep => ({
 			name: 'start',
 			failure: taskController.signal.aborted ? undefined : { title: failureTitle, error },
 		}),
 	);
+	// Another tab or an update would otherwise close the database under the task.
+	const nextStep = await completion.finally(registerPendingSave(() => completion.then(noop)));
 	onProgress.cancel();
 	showStep(stepSignal.aborted ? { name: 'start' } : nextStep);
 }

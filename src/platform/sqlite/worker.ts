@@ -3,6 +3,7 @@ import initializeSqlite from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 import { retry } from 'es-toolkit/function/retry';
 
+import { reuseProbeFile } from './probe-file';
 import { createStatementCache } from './statement-cache';
 import type { SqlConnection, SqlStatement } from './types';
 
@@ -14,6 +15,7 @@ function recordQuotaError(...details: unknown[]): void {
 
 async function openDatabase() {
 	Object.assign(globalThis, { sqlite3ApiConfig: { error: recordQuotaError } });
+	reuseProbeFile();
 	const sqlite = await initializeSqlite();
 	// Without `preserveOnInitFailure`, a failed start deletes the pool's files, and the journal with them.
 	const poolOptions = {

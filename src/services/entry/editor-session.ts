@@ -5,6 +5,8 @@ import { type ChangeOrigin, generateWriterId, type Journal } from '../journal';
 import { mergeRecords } from '../record/merge';
 import {
 	createRecordState,
+	includesVersion,
+	isDeleted,
 	isDraft,
 	isPurged,
 	replaceText,
@@ -106,6 +108,14 @@ function createSession(journal: Journal, entryId: string, loadedState: RecordSta
 		storedState = snapshot.state;
 	}
 
+	/** True if a purge removed the session's text, and a photo has since revived the entry. */
+	async function isRevivedWithoutText(): Promise<boolean> {
+		const stored = (await loadRecord(journal, entryId))?.state;
+		if (!stored || isDeleted(stored) || stored.texts.some(({ text }) => text !== ''))
+			return false;
+		return ownVersions.some((version) => includesVersion(stored.deletedVector, version));
+	}
+
 	function closeBlank(): ReturnType<EditorSession['close']> {
 		return journal.database.write(async (transaction) => {
 			const previous = await loadRecord(journal, entryId);
@@ -143,6 +153,8 @@ function createSession(journal: Journal, entryId: string, loadedState: RecordSta
 		save: saveText,
 		async close(text) {
 			if (isBlank(text)) return closeBlank();
+			// The unchanged text then counts as an edit.
+			if (!createSnapshot(text) && (await isRevivedWithoutText())) currentText = '';
 			await saveText(text);
 			// Lists ignore autosaves while typing goes on.
 			journal.events.emit('recordsChanged', {

@@ -48,7 +48,9 @@ async function writeOriginal(
 		return loadPhotoState(journal, photoId);
 	});
 	// A backup made on another device may hold only the shrunk copy, so an original is never replaced.
-	if (previous?.originalByteCount) return;
+	// The row alone does not prove one: an interrupted clean-up removes the file first.
+	const storedFile = previous?.originalByteCount ? await files.openUri(fileName) : null;
+	if (storedFile) return storedFile.release();
 	await files.writeFile(fileName, bytes);
 	await write((transaction) =>
 		transaction.add(
