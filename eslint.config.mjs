@@ -4,6 +4,8 @@ import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
+import hermes from './hermes.shared.js';
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 const TOOLING_IMPORTS = '^(\\.\\./)+(dev|test|bench|scripts)/';
 const FRAMEWORK_IMPORTS = '^(react|expo|zustand|@tanstack/|@react-native|heroui-native|uniwind)';
@@ -33,6 +35,31 @@ function restrictImports(files, forbiddenLayers, extraPatterns = []) {
 		rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns, paths }] },
 	};
 }
+
+/** No native bundle runs these. */
+const WEB_FILES = [
+	'**/*.web.{ts,tsx}',
+	'src/components/map/leaflet/**',
+	'src/components/editor/textarea-controller.ts',
+	'src/platform/*/{worker,blob-file,blob-form,heic-decoder,origin-file,tab-lock}.ts',
+];
+const HERMES_MESSAGE = 'Phones lack it; see hermes.shared.js.';
+const HERMES_RULES = {
+	'no-restricted-globals': [
+		'error',
+		'__DEV__',
+		...hermes.UNUSABLE_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+	],
+	'no-restricted-properties': [
+		'error',
+		...Object.entries(hermes.MISSING_STATIC_MEMBERS).flatMap(([object, names]) =>
+			names.map((property) => ({ object, property, message: HERMES_MESSAGE })),
+		),
+		...Object.values(hermes.MISSING_METHODS)
+			.flat()
+			.map((property) => ({ property, message: HERMES_MESSAGE })),
+	],
+};
 
 const VIEW_LAYERS = ['server', 'app', 'components', 'hooks', 'stores', 'runtime'];
 
@@ -73,6 +100,11 @@ export default defineConfig(
 			'no-restricted-globals': ['error', '__DEV__'],
 			'@typescript-eslint/consistent-type-assertions': ['error', { assertionStyle: 'never' }],
 		},
+	},
+	{
+		files: ['{src,common}/**/*.{ts,tsx}'],
+		ignores: [...TEST_FILES, ...WEB_FILES],
+		rules: HERMES_RULES,
 	},
 	{
 		files: TEST_FILES,

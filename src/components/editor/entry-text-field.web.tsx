@@ -46,11 +46,13 @@ export function EntryTextField({ ref, getInitialText, ...listeners }: EntryTextF
 			aria-label={TEXT_FIELD_LABEL}
 			placeholder={TEXT_FIELD_PLACEHOLDER}
 			autoComplete="off"
-			className="min-h-0 flex-1 resize-none scroll-pt-6 scroll-pb-12 bg-transparent px-[max(20px,calc(50%-336px))] pt-3 pb-12 text-foreground [unicode-bidi:plaintext] placeholder:text-muted"
+			className="min-h-0 flex-1 resize-none scroll-pt-6 scroll-pb-12 bg-transparent pt-3 pb-12 text-foreground [unicode-bidi:plaintext] placeholder:text-muted"
 			style={{
 				fontFamily: fontFamily === 'System' ? 'system-ui' : fontFamily,
 				fontSize,
 				lineHeight: `${lineHeight}px`,
+				// As a class, uniwind would also compile it for phones and report an error.
+				paddingInline: 'max(20px, 50% - 336px)',
 			}}
 		/>
 	);
