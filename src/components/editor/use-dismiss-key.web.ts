@@ -4,11 +4,14 @@ export function useDismissKey(onDismiss: () => void): void {
 	const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
 		// An open sheet or an input method takes Escape first.
 		const isTaken = event.isComposing || document.querySelector('[aria-modal]') !== null;
-		if (!event.repeat && !isTaken) onDismiss();
+		if (event.repeat || isTaken) return;
+		// The global shortcut, which listens in the later phase, would also close the page.
+		event.preventDefault();
+		onDismiss();
 	});
 	useEffect(() => {
 		const listener = (event: KeyboardEvent) => event.key === 'Escape' && handleKeyDown(event);
-		document.addEventListener('keydown', listener);
-		return () => document.removeEventListener('keydown', listener);
+		document.addEventListener('keydown', listener, true);
+		return () => document.removeEventListener('keydown', listener, true);
 	}, []);
 }

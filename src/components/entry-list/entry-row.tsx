@@ -9,7 +9,7 @@ import type { EntryListItem } from '@/types/entry';
 import { formatInstant } from '@/utils/format-date';
 import { formatBriefWeather } from '@common/context-format';
 
-import { useHasDetailPane } from '../layout/panes';
+import { useHasDetailPane, useIsPaneVisible } from '../layout/panes';
 import { describePhotos, RowThumbnail } from '../photo/row-thumbnail';
 import { SelectionMark } from '../selection/selection-mark';
 import { EntrySyncGlyph } from '../sync/sync-glyph';
@@ -17,7 +17,7 @@ import { describeDaysLeft } from '../trash/days-left';
 import { CARD_CLASS_NAME } from '../ui/card';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
-import { Touchable } from '../ui/touchable';
+import { Touchable, type TouchableProps } from '../ui/touchable';
 
 const MAX_VISIBLE_TAGS = 3;
 
@@ -92,14 +92,18 @@ function EntryDetails({ entry }: Pick<EntryRowProps, 'entry'>) {
 	);
 }
 
+/** A covered list stays mounted, so only the cards on screen carry the test id. */
+function RowTouchable(props: TouchableProps) {
+	return <Touchable testID={useIsPaneVisible() ? 'entry-row' : undefined} {...props} />;
+}
+
 /** The card of an entry in any list. */
 export function EntryRow({ entry, isSelected, onPress, onLongPress }: EntryRowProps) {
 	const hasDetailPane = useHasDetailPane();
 	const isOpen = useLayoutStore(({ openEntryId }) => openEntryId === entry.id) && hasDetailPane;
 	return (
-		<Touchable
-			testID="entry-row"
-			role={isSelected === undefined ? 'button' : 'checkbox'}
+		<RowTouchable
+			role={isSelected === undefined ? 'link' : 'checkbox'}
 			aria-checked={isSelected}
 			onPress={() => onPress(entry)}
 			onLongPress={onLongPress && (() => onLongPress(entry))}
@@ -117,6 +121,6 @@ export function EntryRow({ entry, isSelected, onPress, onLongPress }: EntryRowPr
 				<RowThumbnail entry={entry} />
 			</View>
 			<EntryDetails entry={entry} />
-		</Touchable>
+		</RowTouchable>
 	);
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { navigateFromRoot, useNewEntry } from '@/hooks/use-entry-navigation';
@@ -24,12 +25,13 @@ export function KeyboardShortcuts() {
 
 	const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
 		const { target, key, ctrlKey, metaKey, altKey, repeat } = event;
-		if (ctrlKey || metaKey || altKey || repeat) return;
+		if (ctrlKey || metaKey || altKey || repeat || event.defaultPrevented) return;
 		if (target instanceof Element && target.closest('input, textarea, [aria-modal]')) return;
 		const actions: Record<string, () => void> = {
 			n: () => void startNewEntry(),
 			'/': () => navigateFromRoot('/search'),
 			'?': () => setIsListOpen(true),
+			Escape: () => router.canDismiss() && router.back(),
 		};
 		if (!actions[key]) return;
 		event.preventDefault();

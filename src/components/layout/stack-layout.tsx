@@ -34,7 +34,8 @@ export function StackLayout({ state, descriptors, children }: NavigatorLayoutPro
 
 	if (Platform.OS !== 'web' && Math.min(width, height) < TABLET_MIN_SIDE) return children;
 
-	const hasRail = isWide && !isFullScreen && topRoute?.name !== 'sign-in';
+	const isSignIn = topRoute?.name === 'sign-in';
+	const hasRail = isWide && !isFullScreen && !isSignIn;
 	const hasDetailPane = isWide && openEntryId !== null;
 	const listRoute = hasDetailPane
 		? state.routes.findLast((route) => getEntryId(route) === null)
@@ -51,6 +52,7 @@ export function StackLayout({ state, descriptors, children }: NavigatorLayoutPro
 						<Pane
 							key={route.key}
 							isVisible={route === topRoute || (route === listRoute && !isFullScreen)}
+							isTop={route === topRoute}
 							isBesideDetail={route === listRoute}
 						>
 							{descriptors[route.key]?.render()}
@@ -58,7 +60,7 @@ export function StackLayout({ state, descriptors, children }: NavigatorLayoutPro
 					))}
 				</DetailPaneContext>
 			</View>
-			<KeyboardShortcuts />
+			{!isSignIn && <KeyboardShortcuts />}
 		</View>
 	);
 }
