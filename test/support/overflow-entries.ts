@@ -1,7 +1,7 @@
 import type { NewEntry } from '@/services/entry/entry-store';
 
 export const LONG_WORD = 'Donaudampfschifffahrtsgesellschaftskapitänsmützenabzeichen';
-export const LONG_TAG = 'things-i-keep-meaning-to-write-down-and-forget';
+export const LONG_TAG = 'thingsikeepmeaningtowritedownandforget';
 
 const CONTENTS: readonly Omit<NewEntry, 'id' | 'date'>[] = [
 	{
