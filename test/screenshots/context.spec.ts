@@ -15,7 +15,9 @@ test('context', async ({ page, context }) => {
 	await context.grantPermissions([]);
 	await openApp(page);
 	await getButton(page, 'New entry').click();
-	await captureScreen(page, 'context-hint');
+	await getButton(page, 'Add context').click();
+	await captureScreen(page, 'context-menu');
+	await page.keyboard.press('Escape');
 	await getButton(page, 'Close editor').click();
 	await context.grantPermissions(['geolocation']);
 	await context.setGeolocation({ latitude: 41.1579, longitude: -8.6291 });

@@ -23,6 +23,7 @@ test('export', async ({ page, seedJournal }) => {
 	await getEntryRows(page).nth(2).click();
 	await captureScreen(page, 'selection');
 	await getButton(page, 'Actions').click();
+	await captureScreen(page, 'selection-actions');
 	await getButton(page, 'Email').click();
 	await captureScreen(page, 'email-formats');
 	await getButton(page, 'PDF').click();
@@ -33,6 +34,9 @@ test('export', async ({ page, seedJournal }) => {
 	await getButton(page, 'Settings').click();
 	await getButton(page, 'Export and backup').click();
 	await captureScreen(page, 'export');
+	await getButton(page, 'Tags').click();
+	await captureScreen(page, 'export-tags');
+	await page.keyboard.press('Escape');
 	await getButton(page, 'Export').click();
 	await page.getByTestId('export-result').waitFor();
 	await captureScreen(page, 'export-parts');

@@ -28,6 +28,15 @@ test('lists', async ({ page, seedJournal }) => {
 	await getEntryRows(page).first().click();
 	await getButton(page, 'Delete').click();
 	await captureScreen(page, 'entry-delete');
+	await getButton(page.getByRole('dialog'), 'Delete').click();
+	await openTab(page, 'Timeline');
+	await getButton(page, 'Open Trash').click();
+	await getButton(page, 'Empty Trash').waitFor();
+	await getEntryRows(page).click({ button: 'right' });
+	await captureScreen(page, 'trash-menu');
+	await page.keyboard.press('Escape');
+	await getEntryRows(page).click();
+	await captureScreen(page, 'trash-entry');
 });
 
 test('settings', async ({ page }) => {

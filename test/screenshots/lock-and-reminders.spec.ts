@@ -44,4 +44,8 @@ test('reminders', async ({ page, seedJournal }) => {
 		.last()
 		.click();
 	await captureScreen(page, 'reminder-sheet');
+	await page.keyboard.press('Escape');
+	await page.getByRole('link', { name: 'Turn on in system settings' }).press('Enter');
+	await getButton(page, 'Done').waitFor();
+	await captureScreen(page, 'notification-help');
 });

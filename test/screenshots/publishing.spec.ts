@@ -42,6 +42,7 @@ test('publishing, posting and statistics', async ({
 	await getButton(page, 'Close editor').click();
 	await chooseShareAction(page, 'Publish');
 	await page.getByRole('switch', { name: 'Show place' }).click();
+	await captureScreen(page, 'publish-first');
 	await getButton(page, 'Publish page').click();
 	const url = await page.getByTestId('public-url').innerText();
 	await captureScreen(page, 'publish-link');
@@ -59,7 +60,10 @@ test('publishing, posting and statistics', async ({
 	await submitMastodonServer(page, mastodon.url);
 	await page.getByRole('link', { name: 'Authorize' }).click();
 	await page.getByRole('radio', { name: 'Another network' }).click();
-	await captureScreen(page, 'post-elsewhere');
+	// The stand-in's authorization page has no icon.
+	await captureScreen(page, 'post-elsewhere', {
+		expectedError: new RegExp(`${mastodon.url}/favicon`),
+	});
 	await page.getByRole('radio', { name: 'Mastodon' }).click();
 	await page.getByRole('checkbox', { name: 'Photo 1' }).click();
 	await captureScreen(page, 'post-mastodon');
@@ -73,9 +77,15 @@ test('publishing, posting and statistics', async ({
 	await getButton(page, 'Close editor').click();
 	await getButton(page, 'Update page').scrollIntoViewIfNeeded();
 	await captureScreen(page, 'entry-sharing');
+	await getButton(page, 'Mastodon').click();
+	await captureScreen(page, 'post-menu');
+	await page.keyboard.press('Escape');
 	await getButton(page, 'Update page').click();
 	await captureScreen(page, 'publish-preview');
 	await page.goto('/settings/published');
 	await page.getByTestId('published-row').waitFor();
 	await captureScreen(page, 'published-list');
+	await page.goto('/settings/mastodon');
+	await getButton(page, 'Disconnect').waitFor();
+	await captureScreen(page, 'mastodon-connected');
 });
