@@ -6,10 +6,14 @@ html {
 	font-synthesis-weight: none;
 }
 
-/* As on phones, a larger text size leaves margins and corners as they are. */
+/* As on phones, a larger text size leaves margins and corners alone, and headings stop growing. */
 :root {
 	--spacing: 4px;
 	--radius: 8px;
+	--text-xl: min(1.25rem, 30px);
+	--text-2xl: min(1.5rem, 36px);
+	--text-3xl: min(1.875rem, 39px);
+	--text-5xl: min(3rem, 53px);
 }
 
 html.dark {

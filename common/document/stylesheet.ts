@@ -142,6 +142,9 @@ function renderSurfaceRules({ page, card }: typeof LIGHT_COLORS): string {
 	return `body { background: ${page}; } article { background: ${card}; }`;
 }
 
+/** Sizes are relative to this default, so that a reader's own font size setting applies. */
+const BROWSER_FONT_SIZE = 16;
+
 /** The stylesheet for `renderEntryHtml`: light and dark cards on screen, book pages in print. */
 export function renderStylesheet({
 	fontFamily,
@@ -157,7 +160,7 @@ export function renderStylesheet({
 			const url = resolveFont?.(face);
 			return url ? `@font-face { ${descriptors}; src: url("${url}"); }` : [];
 		}),
-		`body { font-family: ${TEXT_FONTS[fontFamily]}; font-size: ${fontSize}px; }`,
+		`body { font-family: ${TEXT_FONTS[fontFamily]}; font-size: ${fontSize / BROWSER_FONT_SIZE}em; }`,
 		BASE_RULES,
 		renderColorRules(LIGHT_COLORS),
 		`@media screen {${SCREEN_RULES}${renderSurfaceRules(LIGHT_COLORS)}}`,

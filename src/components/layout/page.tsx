@@ -49,7 +49,7 @@ function PageTitle({ title, subtitle, actions }: PageHeaderProps) {
 			<View className="flex-row items-center">
 				<Text
 					variant="title"
-					maxFontSizeMultiplier={1.1}
+
 					className={twJoin(
 						'flex-1',
 						isNarrow ? 'text-[40px] leading-[50px]' : 'text-[48px] leading-[60px]',
@@ -60,7 +60,7 @@ function PageTitle({ title, subtitle, actions }: PageHeaderProps) {
 				{actions}
 			</View>
 			{subtitle ? (
-				<Text tone="muted" className="pe-3">
+				<Text tone="muted" className="pe-3 pb-1">
 					{subtitle}
 				</Text>
 			) : null}

@@ -28,7 +28,7 @@ export function UploadFailureNotice({ photoIds, className }: UploadFailureNotice
 			role="alert"
 			className={twJoin('flex-row flex-wrap items-center justify-end gap-3 py-3', className)}
 		>
-			<View className="min-w-36 flex-1">
+			<View className="min-w-[9rem] flex-1">
 				<Text variant="strong" className="text-sm">
 					{formatCount(failure.failedCount, 'photo')} failed to upload
 				</Text>

@@ -21,7 +21,7 @@ function SystemSettingsLink() {
 		<>
 			<Touchable
 				role="link"
-				className="min-h-11 justify-center"
+				className="min-h-11 max-w-full justify-center"
 				onPress={() =>
 					openSettings ? openSettings().catch(showErrorToast) : setIsHelpOpen(true)
 				}

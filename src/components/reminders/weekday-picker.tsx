@@ -23,7 +23,7 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
 				aria-label={formatWeekday(weekday, 'weekday')}
 				aria-checked={isChosen}
 				className={twJoin(
-					'min-h-[44px] min-w-[44px] items-center justify-center rounded-full px-1.5',
+					'min-h-[44px] flex-1 items-center justify-center rounded-full',
 					isChosen ? 'bg-accent' : 'bg-default',
 				)}
 				onPress={() => {
@@ -36,14 +36,13 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
 				<Text
 					variant="strong"
 					tone={isChosen ? 'inverse' : 'foreground'}
-					className="text-xs"
+					maxFontSizeMultiplier={1.3}
+					className="text-xs web:text-[min(0.75rem,16px)]"
 				>
 					{formatWeekday(weekday, 'shortWeekday')}
 				</Text>
 			</Touchable>
 		);
 	};
-	return (
-		<View className="flex-row flex-wrap gap-[5px]">{ORDERED_WEEKDAYS.map(renderWeekday)}</View>
-	);
+	return <View className="flex-row gap-1">{ORDERED_WEEKDAYS.map(renderWeekday)}</View>;
 }

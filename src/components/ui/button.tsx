@@ -5,10 +5,19 @@ import { twMerge } from 'tailwind-merge';
 import { Icon } from './icon';
 import { Spinner } from './spinner';
 
+const HERO_VARIANTS = {
+	primary: 'primary',
+	secondary: 'tertiary',
+	ghost: 'ghost',
+	danger: 'danger',
+	/** The red label under a sheet's main button. */
+	dangerGhost: 'ghost',
+} as const;
+
 interface ButtonProps {
 	readonly label: string;
 	readonly onPress: () => void;
-	readonly variant?: 'primary' | 'secondary' | 'ghost' | 'danger';
+	readonly variant?: keyof typeof HERO_VARIANTS;
 	readonly icon?: LucideIcon;
 	readonly isCompact?: boolean;
 	readonly isDisabled?: boolean;
@@ -32,19 +41,26 @@ export function Button({
 			// The spinner's label must not join the name.
 			aria-label={isBusy ? label : undefined}
 			aria-busy={isBusy}
-			variant={variant === 'secondary' ? 'tertiary' : variant}
+			variant={HERO_VARIANTS[variant]}
 			size={isCompact ? 'sm' : 'md'}
 			feedbackVariant="scale"
 			isDisabled={isDisabled || isBusy}
 			onPress={() => onPress()}
 			className={twMerge(
-				'h-auto py-2 active:opacity-80',
+				'h-auto max-w-full py-2 active:opacity-80',
 				isCompact ? 'min-h-11 px-4' : 'min-h-12 px-6',
 				className,
 			)}
 		>
 			{isBusy ? <Spinner tone={tone} /> : icon && <Icon icon={icon} size={18} tone={tone} />}
-			<HeroButton.Label className="shrink text-center">{label}</HeroButton.Label>
+			<HeroButton.Label
+				className={twMerge(
+					'shrink text-center',
+					variant === 'dangerGhost' && 'text-danger',
+				)}
+			>
+				{label}
+			</HeroButton.Label>
 		</HeroButton>
 	);
 }

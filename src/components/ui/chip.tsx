@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 
+import { useIsWideLayout } from '@/hooks/use-layout';
+
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -21,7 +23,7 @@ export function Chip({ label, icon, trailingIcon, isSelected = false, ...props }
 	const pill = (
 		<View
 			className={twJoin(
-				'min-h-[34px] flex-row items-center gap-1.5 rounded-full px-3.5',
+				'my-[5px] min-h-[34px] flex-row items-center gap-1.5 rounded-full px-3.5',
 				isSelected ? 'bg-accent' : 'bg-default',
 			)}
 		>
@@ -32,7 +34,7 @@ export function Chip({ label, icon, trailingIcon, isSelected = false, ...props }
 			{trailingIcon && <Icon icon={trailingIcon} size={14} tone={tone} />}
 		</View>
 	);
-	const className = 'min-h-[44px] max-w-64 justify-center rounded-full';
+	const className = 'max-w-64 justify-center rounded-full web:max-w-[min(16rem,80vw)]';
 	if (!props.onPress) {
 		return (
 			<View testID={props.testID} className={className}>
@@ -52,15 +54,19 @@ export function Chip({ label, icon, trailingIcon, isSelected = false, ...props }
 	);
 }
 
-/** One scrolling line of chips, inset by the page margin. */
+/** One scrolling line of chips. In the wide layout they wrap, since a mouse cannot drag the line. */
 export function ChipStrip({ children }: { readonly children: ReactNode }) {
+	const isWide = useIsWideLayout();
 	return (
 		<ScrollView
 			horizontal
 			showsHorizontalScrollIndicator={false}
 			keyboardShouldPersistTaps="handled"
 			style={{ flexGrow: 0, flexShrink: 0 }}
-			contentContainerClassName="items-center gap-2 px-4"
+			contentContainerClassName={twJoin(
+				'items-center gap-x-2 px-4',
+				isWide && 'w-full flex-wrap',
+			)}
 		>
 			{children}
 		</ScrollView>

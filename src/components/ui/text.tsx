@@ -2,11 +2,12 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { tv, type VariantProps } from 'tailwind-variants';
 
 const getTextClassName = tv({
-	base: 'text-foreground',
+	// In a row, a browser would otherwise not shrink a text below its longest word.
+	base: 'text-foreground web:min-w-0',
 	variants: {
 		variant: {
 			title: 'font-display text-5xl leading-tight',
-			heading: 'font-display text-3xl web:text-[min(1.875rem,39px)]',
+			heading: 'font-display text-3xl',
 			subheading: 'font-display text-xl',
 			body: 'font-normal text-base',
 			strong: 'font-medium text-base',
@@ -27,8 +28,12 @@ const getTextClassName = tv({
 });
 
 const HEADING_LEVELS: Readonly<Record<string, number>> = { title: 1, heading: 2 };
-/** Headings start large; any larger, single words would break across lines. */
-const MAX_HEADING_SCALE = 1.3;
+/** At larger scales, single words would break across lines. `web.css` has the browser's limits. */
+const MAX_TEXT_SCALES: Readonly<Record<string, number>> = {
+	title: 1.1,
+	heading: 1.3,
+	subheading: 1.5,
+};
 
 export type TextProps = NativeTextProps & VariantProps<typeof getTextClassName>;
 
@@ -36,9 +41,8 @@ export function Text({ variant, tone, className, ...props }: TextProps) {
 	const level = variant && HEADING_LEVELS[variant];
 	return (
 		<NativeText
-			{...(level
-				? { role: 'heading', 'aria-level': level, maxFontSizeMultiplier: MAX_HEADING_SCALE }
-				: undefined)}
+			{...(level ? { role: 'heading', 'aria-level': level } : undefined)}
+			maxFontSizeMultiplier={variant && MAX_TEXT_SCALES[variant]}
 			className={getTextClassName({ variant, tone, className })}
 			{...props}
 		/>

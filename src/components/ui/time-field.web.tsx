@@ -8,7 +8,7 @@ export function TimeField({ label, value, onChange }: TimeFieldProps) {
 			aria-label={label}
 			value={value}
 			onChange={({ target }) => target.value && onChange(target.value)}
-			className="min-h-11 rounded-full bg-default px-4 font-normal text-base text-foreground"
+			className="min-h-11 rounded-full bg-default px-4 font-normal text-[min(1rem,24px)] text-foreground"
 		/>
 	);
 }
