@@ -8,6 +8,7 @@ import { useLayoutStore } from '@/stores/layout-store';
 import type { EntryListItem } from '@/types/entry';
 import { formatInstant } from '@/utils/format-date';
 import { formatBriefWeather } from '@common/context-format';
+import { isolateDirection } from '@common/markdown/text-direction';
 
 import { useHasDetailPane, useIsPaneVisible } from '../layout/panes';
 import { describePhotos, RowThumbnail } from '../photo/row-thumbnail';
@@ -18,6 +19,7 @@ import { CARD_CLASS_NAME } from '../ui/card';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touchable, type TouchableProps } from '../ui/touchable';
+import { SnippetText } from './snippet-text';
 
 const MAX_VISIBLE_TAGS = 3;
 
@@ -30,17 +32,11 @@ export interface EntryRowProps {
 }
 
 function EntrySnippet({ entry }: Pick<EntryRowProps, 'entry'>) {
-	const { faces, fontSize } = useEntryFont();
-	const snippetSize = Math.round(fontSize * 0.92);
+	const { faces } = useEntryFont();
 	return (
-		<Text
-			variant="entry"
+		<SnippetText
+			text={entry.preview || describePhotos(entry)}
 			tone={entry.preview ? undefined : 'muted'}
-			numberOfLines={3}
-			style={[
-				faces.regular,
-				{ fontSize: snippetSize, lineHeight: Math.round(snippetSize * 1.6) },
-			]}
 		>
 			{entry.snippet?.map(({ text, isMatch }, index) =>
 				isMatch ? (
@@ -56,20 +52,19 @@ function EntrySnippet({ entry }: Pick<EntryRowProps, 'entry'>) {
 				) : (
 					text
 				),
-			) ??
-				(entry.preview || describePhotos(entry))}
-		</Text>
+			)}
+		</SnippetText>
 	);
 }
 
 function EntryDetails({ entry }: Pick<EntryRowProps, 'entry'>) {
 	const details = [
 		formatInstant(entry.createdAt, 'time', entry.timeZone),
-		entry.placeName,
+		entry.placeName && isolateDirection(entry.placeName),
 		formatBriefWeather(entry, locale),
 		entry.tags
 			.slice(0, MAX_VISIBLE_TAGS)
-			.map((tag) => `#${tag}`)
+			.map((tag) => `#${isolateDirection(tag)}`)
 			.join(' '),
 	];
 	return (

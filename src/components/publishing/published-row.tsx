@@ -11,6 +11,7 @@ import { formatCount } from '@/utils/format-number';
 import { cutExcerpt } from '@common/excerpt';
 import { summarizeMarkdown } from '@common/markdown/summary';
 
+import { SnippetText } from '../entry-list/snippet-text';
 import { Card } from '../ui/card';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
@@ -54,7 +55,7 @@ export function PublishedRow({ page, onShowLink }: PublishedRowProps) {
 				onPress={entry ? () => navigateToEntry(entry.id) : onShowLink}
 			>
 				<Text variant="subheading">{title}</Text>
-				{excerpt ? <Text numberOfLines={2}>{excerpt}</Text> : null}
+				{excerpt ? <SnippetText text={excerpt} numberOfLines={2} /> : null}
 				<Text variant="detail" tone={page.removal ? 'danger' : undefined}>
 					{page.removal ? 'Still up, waiting to be taken down' : status}
 				</Text>
