@@ -28,7 +28,6 @@ export const photoUploadQuerySchema = z.object({
 	variant: photoVariantSchema.default('display'),
 	keyId: keyIdSchema.optional(),
 });
-export type PhotoUploadQuery = z.infer<typeof photoUploadQuerySchema>;
 
 /** `remoteKey` equals `photoId`. */
 export const photoUploadResponseSchema = z.object({ remoteKey: z.string() });
@@ -38,7 +37,6 @@ export type PhotoUploadResponse = z.infer<typeof photoUploadResponseSchema>;
 export const photoLookupRequestSchema = z.object({
 	photoIds: z.array(uuidSchema).max(MAX_PHOTO_LOOKUP_IDS),
 });
-export type PhotoLookupRequest = z.infer<typeof photoLookupRequestSchema>;
 
 export const storedPhotoSchema = photoAddressSchema.extend({
 	keyId: keyIdSchema.nullable(),

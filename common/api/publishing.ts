@@ -87,7 +87,6 @@ export const publicationsResponseSchema = z.object({ publications: z.array(publi
 
 /** Path parameters of `PUT` and `DELETE /entries/:id/posts/:postId`. */
 export const postParamsSchema = z.object({ id: uuidSchema, postId: uuidSchema });
-export type PostParams = z.infer<typeof postParamsSchema>;
 
 export const registerPostRequestSchema = z.object({
 	url: z

@@ -85,13 +85,11 @@ export type PushResponse = z.infer<typeof pushResponseSchema>;
 export const putRecordRequestSchema = recordWriteSchema
 	.omit({ id: true })
 	.extend({ cursor: cursorSchema.nullable().default(null) });
-export type PutRecordRequest = z.input<typeof putRecordRequestSchema>;
 
 export const putRecordResponseSchema = z.object({
 	updatedAt: timestampSchema,
 	writeId: uuidSchema,
 });
-export type PutRecordResponse = z.infer<typeof putRecordResponseSchema>;
 
 /** Query string of `GET /sync` → PullResponse. Errors: `unknown_cursor`. */
 export const pullQuerySchema = z.object({

@@ -19,8 +19,6 @@ export async function queryDatabase(url: string, sql: string, values: unknown[] 
 	}
 }
 
-export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
-
 /** Creates an empty, uniquely named database on the server at DATABASE_URL. */
 export async function createTestDatabase() {
 	const name = `yestern_test_${randomBytes(8).toString('hex')}`;

@@ -15,8 +15,6 @@ export interface SignInMail {
 	readonly verificationCode: string;
 }
 
-export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;
-
 /** Starts a real SMTP server on loopback that keeps what it receives. */
 export async function startMailbox(port = 0) {
 	const unreadMails: SignInMail[] = [];

@@ -11,8 +11,6 @@ import type { FakeRecord } from '../fake-api/state';
 import { openTestJournal } from './journal';
 import { createMemorySecretStore } from './memory-secret-store';
 
-export type SyncDevice = Awaited<ReturnType<ReturnType<typeof createSyncAccount>['openDevice']>>;
-
 /** One account on the fake API, and devices that run the product's sync against it. */
 export function createSyncAccount(options?: FakeApiOptions) {
 	const clock = { time: Date.UTC(2027, 0, 1) };

@@ -61,12 +61,12 @@ async function openDatabase() {
 		}
 	}
 
-	function close(): void {
+	function closeDatabase(): void {
 		database.close();
 		pool.pauseVfs();
 	}
 
-	return { executeStatement, executeTransaction, close };
+	return { executeStatement, executeTransaction, closeDatabase };
 }
 
 const openedDatabase = openDatabase();
@@ -74,5 +74,5 @@ const openedDatabase = openDatabase();
 expose({
 	query: async (statement) => (await openedDatabase).executeStatement(statement),
 	executeTransaction: async (statements) => (await openedDatabase).executeTransaction(statements),
-	close: async () => (await openedDatabase).close(),
+	close: async () => (await openedDatabase).closeDatabase(),
 } satisfies SqlConnection);
