@@ -20,15 +20,8 @@ function SourceRow({ item, description, isAvailable = true }: SourceRowProps) {
 		...ITEM_DEFINITIONS[item],
 		description: isAvailable ? description : 'Not available on this device',
 	};
-	if (isOn === undefined) return <ListRow {...content} />;
-	return (
-		<SwitchRow
-			{...content}
-			isOn={isOn && isAvailable}
-			disabled={!isAvailable}
-			onChange={setIsOn}
-		/>
-	);
+	if (isOn === undefined || !isAvailable) return <ListRow {...content} />;
+	return <SwitchRow {...content} isOn={isOn} onChange={setIsOn} />;
 }
 
 export function ContextSettingsPage() {

@@ -50,7 +50,13 @@ function HashtagText({ tag, text, style }: InlineProps & { readonly tag: string 
 	if (!onPress) return <Text style={style}>{text}</Text>;
 	const openTag = () => onPress(tag);
 	return (
-		<Text role="link" style={style} onPress={openTag} {...getInputProps('link', openTag)}>
+		<Text
+			role="link"
+			className="underline decoration-dotted web:underline-offset-4"
+			style={style}
+			onPress={openTag}
+			{...getInputProps('link', openTag)}
+		>
 			{text}
 		</Text>
 	);

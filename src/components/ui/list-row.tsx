@@ -2,7 +2,7 @@ import { Switch } from 'heroui-native/switch';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import { View } from 'react-native';
 
 import { playHaptic } from '@/platform/haptics';
@@ -36,6 +36,7 @@ export function ListRow({
 	trailing,
 	...props
 }: ListRowProps) {
+	const descriptionId = useId();
 	const content = (
 		<>
 			{icon && <Icon icon={icon} tone={isDestructive ? 'danger' : 'muted'} />}
@@ -43,7 +44,11 @@ export function ListRow({
 				<Text variant="strong" tone={isDestructive ? 'danger' : undefined}>
 					{title}
 				</Text>
-				{description ? <Text variant="detail">{description}</Text> : null}
+				{description ? (
+					<Text id={descriptionId} variant="detail">
+						{description}
+					</Text>
+				) : null}
 			</View>
 			{trailing === undefined && props.onPress ? (
 				<Icon icon={ChevronRight} size={18} tone="muted" />
@@ -55,6 +60,7 @@ export function ListRow({
 	return props.onPress ? (
 		<Touchable
 			aria-label={title}
+			aria-describedby={description ? descriptionId : undefined}
 			accessibilityHint={description}
 			className={ROW_CLASS_NAME}
 			{...props}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useId, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
@@ -31,6 +31,8 @@ export function TextField({
 	...props
 }: TextFieldProps) {
 	const palette = usePalette();
+	const noteId = useId();
+	const note = errorMessage || description;
 	const [isFocused, setIsFocused] = useState(false);
 	return (
 		<View className="gap-1.5">
@@ -50,6 +52,9 @@ export function TextField({
 				{icon && <Icon icon={icon} size={18} tone="muted" />}
 				<TextInput
 					aria-label={label}
+					aria-invalid={Boolean(errorMessage)}
+					aria-describedby={note ? noteId : undefined}
+					accessibilityHint={note}
 					placeholderTextColor={palette.muted}
 					cursorColor={palette.foreground}
 					selectionColor={palette.muted}
@@ -70,14 +75,15 @@ export function TextField({
 				/>
 				{trailing}
 			</View>
-			{errorMessage || description ? (
+			{note ? (
 				<Text
+					id={noteId}
 					variant="detail"
 					role={errorMessage ? 'alert' : undefined}
 					tone={errorMessage ? 'danger' : undefined}
 					className="px-1"
 				>
-					{errorMessage || description}
+					{note}
 				</Text>
 			) : null}
 		</View>
