@@ -73,7 +73,7 @@ test('a revoked device keeps its entries and gives them to no other account', as
 	await expect(page).toHaveURL('/sign-in');
 	await submitCredentials(page, otherAccount);
 	await expect(page.getByRole('alert')).toContainText(account.email);
-	await getButton(page, 'Erase this device').click();
+	await getButton(page, 'Erase this journal').click();
 	await expect(page.getByRole('dialog')).toContainText('1 entry');
 	await expect(getButton(page, 'Sign out and erase')).toBeDisabled();
 	await getButton(page, 'Cancel').click();

@@ -22,7 +22,7 @@ test('adds, refuses, reorders, removes, places and views photos', async ({ page 
 	await expect(getEditorPhotos(page)).toHaveCount(3);
 	await expect(page.getByText('cut.jpg: The file is incomplete')).toBeVisible();
 	await getButton(page, 'Dismiss').click();
-	await expect(page.getByText("Use the photo's date and place?")).toBeVisible();
+	await expect(page.getByText('Use the photo’s date and place?')).toBeVisible();
 	await getButton(page, 'Use them').click();
 	await expect(getButton(page, /^Date and time: .*2025, (18|6):30/)).toBeVisible();
 

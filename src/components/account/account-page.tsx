@@ -64,7 +64,7 @@ export function AccountPage() {
 			<RowGroup>
 				<ListRow
 					icon={LogOut}
-					title={hasSession ? 'Sign out' : 'Erase this device'}
+					title={hasSession ? 'Sign out' : 'Erase this journal'}
 					isDestructive={!hasSession}
 					onPress={() => setOpenSheet('signOut')}
 				/>

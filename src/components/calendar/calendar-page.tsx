@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useEntryList } from '@/hooks/use-entry-lists';
 import { useNewEntry } from '@/hooks/use-entry-navigation';
+import { useIsWideLayout } from '@/hooks/use-layout';
 import { useToday } from '@/hooks/use-today';
 import { formatLocalDay } from '@/utils/format-date';
 
@@ -25,6 +26,7 @@ const PERIODS = [
 
 export function CalendarPage() {
 	const today = useToday();
+	const isWide = useIsWideLayout();
 	const [period, setPeriod] = useState<'month' | 'year'>('month');
 	const [selectedDay, setSelectedDay] = useState(today);
 	const [month, setMonth] = useState(today.slice(0, 7));
@@ -45,7 +47,7 @@ export function CalendarPage() {
 		<Page
 			isTab
 			title="Calendar"
-			layout={isYear ? 'fill' : 'list'}
+			layout={isYear && isWide ? 'fill' : 'list'}
 			actions={
 				!isYear &&
 				!isShowingToday && (

@@ -41,7 +41,7 @@ export function ItemEditor({ entry, item, onSaved }: ItemEditorProps) {
 			<ErrorMessage error={error} fallback="This wasn’t saved. Please try again." />
 			{isRemovable && (
 				<Button
-					variant="ghost"
+					variant="dangerGhost"
 					label={`Remove ${item}`}
 					className="-mt-2"
 					onPress={() => saveUpdate(removeContextItem(item))}

@@ -8,7 +8,7 @@ import { FLOATING_BUTTON_CLEARANCE } from '../layout/page';
 import { ListCell } from '../ui/list-cell';
 import { ErrorView, LoadingView } from '../ui/status-view';
 
-const CONTENT_STYLE = { paddingBottom: FLOATING_BUTTON_CLEARANCE };
+const CONTENT_STYLE = { flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE };
 
 interface WindowedListProps<Row> extends Pick<
 	FlashListProps<Row>,

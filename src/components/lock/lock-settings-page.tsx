@@ -52,7 +52,7 @@ function LockOptions({ settings, onAction }: LockOptionsProps) {
 					/>
 				))}
 			</RowGroup>
-			<RowGroup label="Passcode" footnote={BROWSER_NOTE}>
+			<RowGroup label="Unlocking" footnote={BROWSER_NOTE}>
 				{biometricKind && (
 					<SwitchRow
 						icon={BIOMETRIC_LABELS[biometricKind].icon}
@@ -87,7 +87,7 @@ export function LockSettingsPage() {
 	};
 
 	return (
-		<Page title="Lock">
+		<Page title="Passcode">
 			{settings ? (
 				<LockOptions settings={settings} onAction={startAction} />
 			) : (

@@ -13,7 +13,7 @@ import { formatTakenTime } from './photo-details';
 
 const MAX_LISTED_FAILURES = 4;
 
-/** One notice at a time, so that the text keeps its room: refused files, then the photo's date. */
+/** One notice at a time, so that the text keeps its room: refused files, then the photo’s date. */
 export function AdditionNotices({ entryId }: { readonly entryId: string }) {
 	const journal = useOpenJournal();
 	const { failures, suggestion } = usePhotoAddition(entryId);
@@ -50,7 +50,7 @@ export function AdditionNotices({ entryId }: { readonly entryId: string }) {
 		<Notice
 			aria-live="polite"
 			icon={CalendarClock}
-			title={hasPlace ? "Use the photo's date and place?" : "Use the photo's date?"}
+			title={hasPlace ? 'Use the photo’s date and place?' : 'Use the photo’s date?'}
 			message={`Taken ${formatTakenTime(suggestion)}`}
 			className="mx-4 my-1"
 		>

@@ -66,7 +66,7 @@ export function PostComposer({ entry, storedDraft, limits }: PostComposerProps) 
 			/>
 			{drafts?.[entry.id] && (
 				<Button
-					variant="ghost"
+					variant="dangerGhost"
 					label="Discard draft"
 					onPress={() => void confirmDiscard().catch(showErrorToast)}
 				/>

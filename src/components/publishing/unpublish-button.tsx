@@ -31,7 +31,9 @@ export function UnpublishButton({ page: { entryId, removal }, onRemoved }: Unpub
 	});
 	if (removal === 'delayed') return <DelayedRemovalNotice entryId={entryId} />;
 	if (!isConfirming)
-		return <Button label="Unpublish" variant="ghost" onPress={() => setIsConfirming(true)} />;
+		return (
+			<Button label="Unpublish" variant="dangerGhost" onPress={() => setIsConfirming(true)} />
+		);
 	return (
 		<>
 			<Notice

@@ -112,7 +112,11 @@ export function ReminderSheet({ reminder, isNew, onSave, onResume, onClosed }: R
 			<View className="gap-2">
 				<Button label="Save" isBusy={isSubmitting} onPress={submitForm} />
 				{!isNew && (
-					<Button variant="secondary" label="Delete reminder" onPress={removeReminder} />
+					<Button
+						variant="dangerGhost"
+						label="Delete reminder"
+						onPress={removeReminder}
+					/>
 				)}
 			</View>
 		</Sheet>

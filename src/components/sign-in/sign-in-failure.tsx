@@ -18,7 +18,7 @@ export function SignInFailure({ error }: { readonly error: unknown }) {
 			{hasAccount && (
 				<Button
 					isCompact
-					label="Erase this device"
+					label="Erase this journal"
 					variant="secondary"
 					className="self-start"
 					onPress={() => setIsSheetOpen(true)}

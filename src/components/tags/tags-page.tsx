@@ -22,7 +22,7 @@ import { TextField } from '../ui/text-field';
 import { Touchable } from '../ui/touchable';
 import { useTagMenu } from './use-tag-menu';
 
-const CONTENT_STYLE = { paddingBottom: 64 };
+const CONTENT_STYLE = { flexGrow: 1, paddingBottom: 64 };
 const SCROLL_ANCHORING = { disabled: true };
 
 interface TagRowProps extends TagCount {

@@ -132,12 +132,20 @@ export function MonthGrid(props: MonthGridProps) {
 					</Text>
 					<Icon icon={ChevronDown} size={16} tone="muted" />
 				</Touchable>
-				<IconButton
-					icon={ChevronLeft}
-					label="Previous month"
-					onPress={() => shiftMonth(-1)}
-				/>
-				<IconButton icon={ChevronRight} label="Next month" onPress={() => shiftMonth(1)} />
+				{!isChoosingMonth && (
+					<>
+						<IconButton
+							icon={ChevronLeft}
+							label="Previous month"
+							onPress={() => shiftMonth(-1)}
+						/>
+						<IconButton
+							icon={ChevronRight}
+							label="Next month"
+							onPress={() => shiftMonth(1)}
+						/>
+					</>
+				)}
 			</View>
 			{isChoosingMonth ? (
 				<MonthChooser month={month} onChoose={showMonth} />

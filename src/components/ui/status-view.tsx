@@ -23,16 +23,16 @@ interface StatusViewProps {
 /** Fills the space of content that is absent: an empty list, a missing entry. */
 export function StatusView({ icon, title, message, children }: StatusViewProps) {
 	return (
-		<View className="min-h-[400px] grow items-center justify-center gap-3 px-8 py-12">
+		<View className="grow items-center justify-center gap-3 px-8 py-12">
 			<View className="mb-1 size-16 items-center justify-center rounded-full bg-default">
 				<Icon icon={icon} size={24} tone="muted" />
 			</View>
 			{title ? (
-				<Text variant="heading" className="text-center">
+				<Text variant="heading" className="text-center web:text-balance">
 					{title}
 				</Text>
 			) : null}
-			<Text tone="muted" className="max-w-sm text-center">
+			<Text tone="muted" className="max-w-sm text-center web:text-balance">
 				{message}
 			</Text>
 			{children ? <View className="items-center gap-2 pt-2">{children}</View> : null}

@@ -94,7 +94,7 @@ export function TemplateSheet({ initialValues, storedTemplate, onClosed }: Templ
 				<Button label="Save" isBusy={formState.isSubmitting} onPress={submitForm} />
 				{original && (
 					<Button
-						variant="secondary"
+						variant="dangerGhost"
 						label="Delete quick entry"
 						onPress={() => removeTemplate(original)}
 					/>
