@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Page } from '../layout/page';
 import { openLink } from '../publishing/link-actions';
-import { AppMark } from '../ui/app-mark';
+import { AppIcon } from '../ui/app-mark';
 import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
@@ -15,8 +15,8 @@ import { CREDIT_GROUPS } from './credits';
 export function AboutPage() {
 	return (
 		<Page title="About">
-			<Card className="flex-row items-center p-2">
-				<AppMark size={88} />
+			<Card className="flex-row items-center gap-4">
+				<AppIcon />
 				<View className="flex-1">
 					<Text variant="subheading">Yestern</Text>
 					<Text variant="detail">Version {Constants.expoConfig?.version}</Text>
