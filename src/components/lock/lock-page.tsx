@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBiometricKind, useLock } from '@/hooks/use-lock';
 import { useLockStore } from '@/stores/lock-store';
 
-import { AppMark } from '../ui/app-mark';
+import { AppIcon } from '../ui/app-mark';
 import { Button } from '../ui/button';
 import { IconButton } from '../ui/icon-button';
 import { createLazyComponent, loadSecondaryScreens } from '../ui/lazy-component';
@@ -57,8 +57,8 @@ export function LockPage() {
 				alwaysBounceVertical={false}
 				contentContainerClassName="grow items-center justify-center px-4 py-2"
 			>
-				<AppMark size={80} />
-				<Text variant="title" maxFontSizeMultiplier={1.1} className="pb-1">
+				<AppIcon />
+				<Text variant="title" className="pt-3 pb-1">
 					Locked
 				</Text>
 				<PasscodeInput

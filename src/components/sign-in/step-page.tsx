@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FormScrollView } from '../layout/keyboard';
-import { AppMark } from '../ui/app-mark';
+import { AppIcon } from '../ui/app-mark';
 import { Text } from '../ui/text';
 
 export interface StepPageProps {
@@ -23,12 +23,12 @@ export function StepPage({ title, subtitle, children }: StepPageProps) {
 					style={{ paddingBottom: bottom + 32 }}
 				>
 					<View className="gap-1 px-1">
-						<View className="-ms-8 -mt-8 -mb-5">
-							<AppMark size={112} />
+						<View className="pb-3">
+							<AppIcon />
 						</View>
 						<Text
 							variant="title"
-							maxFontSizeMultiplier={1.1}
+
 							className="text-[44px] leading-[52px]"
 						>
 							{title}
