@@ -52,9 +52,9 @@ export const CREDIT_GROUPS: readonly CreditGroup[] = [
 		label: 'Software',
 		credits: [
 			{
-				title: 'libheif',
+				title: 'libheif and libde265',
 				description:
-					'Opens HEIC photos in browsers. © Dirk Farin and contributors, under the GNU LGPL 3.0',
+					'They open HEIC photos in browsers. By struktur AG and Dirk Farin, under the GNU LGPL 3.0',
 				url: 'https://github.com/strukturag/libheif',
 			},
 			{
