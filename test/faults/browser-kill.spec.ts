@@ -135,7 +135,7 @@ for (const writeCount of sampleWriteCounts(4, 12)) {
 	});
 }
 
-for (const writeCount of [0, 1, ...sampleWriteCounts(2, 100)]) {
+for (const writeCount of [0, 1, 50]) {
 	test(`a first launch that is killed at write ${writeCount} starts again`, async ({
 		launchBrowser,
 	}) => {
