@@ -61,7 +61,9 @@ test('a selection is tagged, and the tag is merged with undo', async ({ page, se
 	for (const name of ['Select', 'Actions', 'Add a tag']) await getButton(page, name).click();
 	await page.getByLabel('Tag name').fill('Hike');
 	await getButton(page, 'Add tag').click();
-	await expect(getEntryRows(page).filter({ hasText: 'hill' })).toContainText('#hike');
+	await getEntryRows(page).getByText('#hike').click();
+	await expect(getEntryRows(page)).toHaveText([/Up the hill/]);
+	await page.goBack();
 
 	await getEntryRows(page).filter({ hasText: 'walk' }).click();
 	await page.getByRole('link', { name: '#walk' }).click();

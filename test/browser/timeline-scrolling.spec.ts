@@ -49,6 +49,8 @@ test('the Timeline jumps to a date, scrolls both ways and keeps its position', a
 	await writeEntry(page, 'Morning');
 	await expect(getEntryRows(page).filter({ hasText: 'Morning' })).toBeInViewport({ ratio: 1 });
 
+	await expect(getEntryRows(page).first()).toContainText('Morning');
+
 	await getButton(page, 'Go to a date').click();
 	await page.getByTestId('day-2026-12-15').click();
 	await expect(getRow(page, 150)).toBeInViewport({ ratio: 1 });
@@ -56,10 +58,17 @@ test('the Timeline jumps to a date, scrolls both ways and keeps its position', a
 	await scrollToRow(page, 95, -600);
 	await scrollToRow(page, 220, 600);
 
+	await expect(async () => {
+		const indexes = (await getEntryRows(page).allTextContents()).map((text) =>
+			parseInt(text.slice(5)),
+		);
+		expect(indexes).toEqual(indexes.toSorted((left, right) => left - right));
+	}).toPass();
 	const box = await getRow(page, 220).boundingBox();
 	await getRow(page, 220).dispatchEvent('click');
 	await getButton(page, 'Next entry').click();
 	await expect(page.getByTestId('entry-body')).toContainText('Note 219.');
+	await expect(getButton(page, 'Next entry')).toBeFocused();
 	await getButton(page, 'Star').click();
 	await getButton(page, 'Back').click();
 	await expect(getRow(page, 219).getByLabel('Starred')).toBeVisible();

@@ -22,7 +22,7 @@ it('restores an entry from Trash, which the year then counts', async () => {
 			updateEntries(journal, [await addTestEntry(journal, 'Kept after all')], moveToTrash),
 	});
 	await pressControl('Open Trash');
-	fireEvent(await screen.findByText('30 days left'), 'longPress');
+	fireEvent(await screen.findByRole('button', { name: /30 days left/ }), 'longPress');
 	await pressControl('Restore');
 	expect(await screen.findByText('Trash is empty.')).toBeOnTheScreen();
 	await pressControl('Back');

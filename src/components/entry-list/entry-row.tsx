@@ -1,10 +1,11 @@
 import Star from 'lucide-react-native/icons/star';
-import { View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 
 import { useEntryFont } from '@/hooks/use-entry-font';
 import { locale } from '@/platform/locale';
 import { useLayoutStore } from '@/stores/layout-store';
+import { navigateToTag } from '@/stores/tag-route-store';
 import type { EntryListItem } from '@/types/entry';
 import { formatInstant } from '@/utils/format-date';
 import { formatBriefWeather } from '@common/context-format';
@@ -57,20 +58,29 @@ function EntrySnippet({ entry }: Pick<EntryRowProps, 'entry'>) {
 	);
 }
 
-function EntryDetails({ entry }: Pick<EntryRowProps, 'entry'>) {
+function EntryDetails({ entry, isSelected, onLongPress }: Omit<EntryRowProps, 'onPress'>) {
 	const details = [
 		formatInstant(entry.createdAt, 'time', entry.timeZone),
 		entry.placeName && isolateDirection(entry.placeName),
 		formatBriefWeather(entry, locale),
-		entry.tags
-			.slice(0, MAX_VISIBLE_TAGS)
-			.map((tag) => `#${isolateDirection(tag)}`)
-			.join(' '),
 	];
 	return (
 		<View className="flex-row items-center gap-2">
 			<Text variant="caption" numberOfLines={1} className="flex-1">
 				{details.filter(Boolean).join(' · ')}
+				{/* A shortcut for pointers only: a control may not contain another, and the entry has the same links. */}
+				{entry.tags.slice(0, MAX_VISIBLE_TAGS).map((tag, index) => (
+					<NativeText
+						key={index}
+						accessibilityRole="none"
+						onPress={isSelected === undefined ? () => navigateToTag(tag) : undefined}
+						onLongPress={
+							isSelected === undefined ? () => onLongPress?.(entry) : undefined
+						}
+					>
+						{`${index === 0 ? ' ·' : ''} #${isolateDirection(tag)}`}
+					</NativeText>
+				))}
 			</Text>
 			{entry.deletedAt !== null && (
 				<Text variant="caption" tone="foreground">
@@ -115,7 +125,7 @@ export function EntryRow({ entry, isSelected, onPress, onLongPress }: EntryRowPr
 				</View>
 				<RowThumbnail entry={entry} />
 			</View>
-			<EntryDetails entry={entry} />
+			<EntryDetails entry={entry} isSelected={isSelected} onLongPress={onLongPress} />
 		</RowTouchable>
 	);
 }

@@ -1,4 +1,5 @@
 import { PAGE_SIZE, type PageRequest } from './entry-list';
+import { getLocalDayOfKey } from './sort-key';
 
 const NEWER_ITEM_COUNT = 40;
 const OLDER_ITEM_COUNT = 60;
@@ -13,6 +14,7 @@ export interface SortedItem {
 /** Outside the window a slot keeps only what its layout needs, so that no scroll offset shifts. */
 export interface ListSlot<Item> extends SortedItem {
 	readonly item?: Item;
+	readonly startsDay?: boolean;
 }
 
 /** A list, newest first, of which only the items around one sort key are in memory. */
@@ -55,8 +57,14 @@ export async function loadListWindow<Item extends SortedItem>(
 	const newestKey = (hasNewer ? items[0]?.sortKey : undefined) ?? Infinity;
 	const oldestKey = (hasOlder ? items.at(-1)?.sortKey : undefined) ?? -Infinity;
 	const newerSlots = previousSlots.filter(({ sortKey }) => sortKey > newestKey).map(unloadSlot);
+	const days = items.map(({ sortKey }) => getLocalDayOfKey(sortKey));
 	const slots = newerSlots.concat(
-		items.map((item) => ({ sortKey: item.sortKey, photoCount: item.photoCount, item })),
+		items.map((item, index) => ({
+			sortKey: item.sortKey,
+			photoCount: item.photoCount,
+			item,
+			startsDay: days[index] !== days[index - 1],
+		})),
 		previousSlots.filter(({ sortKey }) => sortKey < oldestKey).map(unloadSlot),
 	);
 	return { items, slots, startIndex: newerSlots.length, hasNewer, hasOlder };
