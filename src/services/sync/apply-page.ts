@@ -7,6 +7,7 @@ import { RequestError } from '@/errors/request-error';
 import type { RecordRow } from '@common/api/sync';
 
 import { writeDeviceValue } from '../device-values';
+import { requeueExpiredUploads } from '../photo/expired-uploads';
 import { mergeRecords } from '../record/merge';
 import { loadRecords, type RecordChange, writeRecords } from '../record/record-store';
 import type { DecodedPage } from './decode-page';
@@ -94,6 +95,7 @@ export function applyPage(
 				});
 		}
 		await writeRecords(journal, transaction, changes, 'sync');
+		requeueExpiredUploads(journal, transaction, checkpoint.lastSyncTime);
 		writeDeviceValue(journal, transaction, SYNC_CHECKPOINT, {
 			cursor: page.cursor,
 			lastSyncTime: journal.getTime(),
