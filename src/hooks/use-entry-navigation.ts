@@ -69,11 +69,17 @@ interface NewEntryOptions {
 export function useNewEntry() {
 	const createDatedDraft = useDraftCreator();
 	return useCallback(
-		({ localDay, prompt }: NewEntryOptions = {}) =>
-			createDatedDraft(localDay).then((entryId) => {
+		async ({ localDay, prompt }: NewEntryOptions = {}) => {
+			useLayoutStore.setState(({ openEntryId }) => ({ replacedEntryId: openEntryId }));
+			try {
+				const entryId = await createDatedDraft(localDay);
 				if (prompt?.trim()) editorPrefills.set(entryId, `${prompt.trim()}\n\n`);
 				navigateToEditor(entryId);
-			}, showErrorToast),
+			} catch (error) {
+				useLayoutStore.setState({ replacedEntryId: null });
+				showErrorToast(error);
+			}
+		},
 		[createDatedDraft],
 	);
 }

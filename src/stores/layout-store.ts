@@ -5,11 +5,14 @@ interface LayoutState {
 	readonly isFullScreen: boolean;
 	/** The entry in the detail pane. */
 	readonly openEntryId: string | null;
+	/** The open entry, from the request for a new one until that one's draft is stored. */
+	readonly replacedEntryId: string | null;
 	readonly activeTabName: string;
 }
 
 export const useLayoutStore = create<LayoutState>(() => ({
 	isFullScreen: false,
 	openEntryId: null,
+	replacedEntryId: null,
 	activeTabName: 'index',
 }));

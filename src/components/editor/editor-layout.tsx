@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ENTRY_TOO_LONG_MESSAGE } from '@/constants/limits';
 import { UserError } from '@/errors/user-error';
 import type { Autosaver, CloseOutcome } from '@/services/editor/autosaver';
+import { useLayoutStore } from '@/stores/layout-store';
 import { showErrorToast } from '@/stores/toast';
 import type { Entry } from '@/types/entry';
 
@@ -54,6 +55,8 @@ export function EditorLayout({ entry, autosaver, onClosed }: EditorLayoutProps) 
 	const closeEditor = () =>
 		void autosaver.close().then((outcome) => outcome && onClosed(outcome));
 	useDismissKey(mode === 'write' ? closeEditor : () => setMode('write'));
+	// What is typed after New entry must not reach this entry.
+	const isReplaced = useLayoutStore(({ replacedEntryId }) => replacedEntryId === entry.id);
 	const partsClassName = mode === 'fullScreen' ? 'hidden' : COLUMN_CLASS_NAME;
 
 	return (
@@ -77,7 +80,7 @@ export function EditorLayout({ entry, autosaver, onClosed }: EditorLayoutProps) 
 				</View>
 				<SaveFailureNotice autosaver={autosaver} />
 				<View className="flex-1">
-					<Pane isVisible={mode !== 'preview'}>
+					<Pane isVisible={mode !== 'preview' && !isReplaced}>
 						<EntryTextField
 							ref={fieldRef}
 							getInitialText={autosaver.getText}

@@ -5,6 +5,7 @@ import { useAutosaver } from '@/hooks/use-autosaver';
 import { useEntryQuery } from '@/hooks/use-entry';
 import { navigateBack, useDraftCreator } from '@/hooks/use-entry-navigation';
 import type { CloseOutcome } from '@/services/editor/autosaver';
+import { useLayoutStore } from '@/stores/layout-store';
 import { showErrorToast } from '@/stores/toast';
 
 import { Page } from '../layout/page';
@@ -40,7 +41,8 @@ function EditorLoader({ entryId, onRetry }: EditorLoaderProps) {
 
 	const leaveEditor = (outcome: CloseOutcome) => {
 		const routes = listRoutes();
-		if (routes.at(-1)?.key !== routeKey) return;
+		const isReplaced = useLayoutStore.getState().replacedEntryId === entryId;
+		if (isReplaced || routes.at(-1)?.key !== routeKey) return;
 		const isOverRemovedEntry =
 			outcome === 'trashed' && routes.at(-2)?.name === 'entry/[id]/index';
 		if (isOverRemovedEntry) router.dismiss(2);

@@ -30,7 +30,7 @@ export function StackLayout({ state, descriptors, children }: NavigatorLayoutPro
 	const isWide = useIsWideLayout();
 	const topRoute = state.routes[state.index];
 	const openEntryId = getEntryId(topRoute);
-	useEffect(() => useLayoutStore.setState({ openEntryId }), [openEntryId]);
+	useEffect(() => useLayoutStore.setState({ openEntryId, replacedEntryId: null }), [openEntryId]);
 
 	if (Platform.OS !== 'web' && Math.min(width, height) < TABLET_MIN_SIDE) return children;
 

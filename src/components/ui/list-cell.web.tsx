@@ -1,5 +1,5 @@
-import { debounce } from 'es-toolkit/function';
-import { type RefObject, useEffect } from 'react';
+import { debounce } from 'es-toolkit/function/debounce';
+import { type RefObject, useLayoutEffect } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 const SORT_DELAY_MS = 150;
@@ -40,12 +40,14 @@ interface ListCellProps extends ViewProps {
  * screen readers follow. This cell restores that order when scrolling pauses.
  */
 export function ListCell({ index, ref, ...props }: ListCellProps) {
-	useEffect(() => {
+	useLayoutEffect(() => {
 		const cell: unknown = ref.current;
 		if (!(cell instanceof Element) || !cell.parentElement) return;
 		cellIndices.set(cell, index);
 		unsortedContainers.add(cell.parentElement);
 		scheduleSort();
+		// A new first row means changed data, which need not wait for a pause.
+		if (index === 0) queueMicrotask(scheduleSort.flush);
 	}, [index, ref]);
 	return <View ref={ref} {...props} />;
 }
