@@ -37,6 +37,16 @@ export function formatInstant(
 	return getFormatter(style)(time + getUtcOffset(time, timeZone));
 }
 
+/** "New York time", or undefined if `timeZone` and the device have the same offset at `time`. */
+export function describeForeignTimeZone(time: number, timeZone: string): string | undefined {
+	const offset = getUtcOffset(time, timeZone);
+	if (offset === getUtcOffset(time, getDeviceTimeZone())) return undefined;
+	const city = /^(?!Etc\/).+\/(.+)$/.exec(timeZone)?.[1];
+	if (city) return `${city.replaceAll('_', ' ')} time`;
+	const duration = new Date(Math.abs(offset)).toISOString().slice(11, 16);
+	return offset === 0 ? 'UTC' : `UTC${offset < 0 ? '−' : '+'}${duration}`;
+}
+
 /** Formats `HH:mm` with the device's 12- or 24-hour clock. */
 export function formatTimeOfDay(timeOfDay: string): string {
 	return getFormatter('time')(Date.parse(`1970-01-01T${timeOfDay}Z`));

@@ -29,6 +29,7 @@ export function StepsForm({ entry, onSave }: ItemFormProps) {
 				name="steps"
 				label="Steps since midnight"
 				inputMode="numeric"
+				autoFocus={entry.context.steps === null}
 				onSubmitEditing={() => submitSteps()}
 			/>
 			<Button label="Save" onPress={submitSteps} />

@@ -35,6 +35,7 @@ export function MusicForm({ entry: { context }, onSave }: ItemFormProps) {
 				control={control}
 				name="musicTitle"
 				label="Title"
+				autoFocus={!context.musicTitle}
 				enterKeyHint="next"
 				onSubmitEditing={() => artistRef.current?.focus()}
 			/>

@@ -6,8 +6,8 @@ import { Keyboard } from 'react-native';
 import { useEntryUpdater } from '@/hooks/use-entry';
 import { useToday } from '@/hooks/use-today';
 import { setEntryDate } from '@/services/entry/entry-updates';
-import { formatInstant, formatLocalDay } from '@/utils/format-date';
-import { fromLocalDateTime, getDeviceTimeZone, toLocalDateTime } from '@common/time-zone';
+import { describeForeignTimeZone, formatInstant, formatLocalDay } from '@/utils/format-date';
+import { fromLocalDateTime, toLocalDateTime } from '@common/time-zone';
 
 import { Button } from '../ui/button';
 import { Chip } from '../ui/chip';
@@ -58,11 +58,7 @@ export function DateChip({ entry }: Pick<EditorPartProps, 'entry'>) {
 					<ListRow
 						icon={Clock}
 						title="Time"
-						description={
-							timeZone === getDeviceTimeZone()
-								? undefined
-								: timeZone.replaceAll('_', ' ')
-						}
+						description={describeForeignTimeZone(createdAt, timeZone)}
 						trailing={
 							<TimeField
 								label="Time"

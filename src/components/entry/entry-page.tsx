@@ -5,7 +5,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useEntryQuery } from '@/hooks/use-entry';
 import { navigateToEditor } from '@/hooks/use-entry-navigation';
 import { useToday } from '@/hooks/use-today';
-import { describeDayDistance, formatInstant, formatLocalDay } from '@/utils/format-date';
+import {
+	describeDayDistance,
+	describeForeignTimeZone,
+	formatInstant,
+	formatLocalDay,
+} from '@/utils/format-date';
 
 import { Page } from '../layout/page';
 import { Button } from '../ui/button';
@@ -42,12 +47,16 @@ export function EntryPage() {
 		);
 	}
 
-	const time = formatInstant(entry.createdAt, 'time', entry.timeZone);
+	const dateParts = [
+		formatLocalDay(entry.localDay, 'full'),
+		formatInstant(entry.createdAt, 'time', entry.timeZone),
+		describeForeignTimeZone(entry.createdAt, entry.timeZone),
+	];
 	return (
 		<Page
 			key={entry.id}
 			title={describeDayDistance(entry.localDay, today)}
-			subtitle={`${formatLocalDay(entry.localDay, 'full')} · ${time}`}
+			subtitle={dateParts.filter(Boolean).join(' · ')}
 			actions={!entry.deleted && <EntryActions entry={entry} />}
 			floatingButtons={
 				!entry.deleted && (

@@ -56,7 +56,7 @@ export function SearchPage() {
 					placeholder="Words, places, tags"
 					isLabelHidden
 					icon={Search}
-					inputMode="search"
+					enterKeyHint="search"
 					autoCapitalize="none"
 					autoComplete="off"
 					autoCorrect={false}

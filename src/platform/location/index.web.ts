@@ -1,5 +1,5 @@
 import { PROMPT_TIMEOUT_MS } from '../permission';
-import { type LocationSource, MAX_POSITION_AGE_MS, POSITION_TIMEOUT_MS } from './types';
+import { type LocationSource, POSITION_TIMEOUT_MS } from './types';
 
 export const locationSource: LocationSource = {
 	hasPermission: async () =>
@@ -12,7 +12,7 @@ export const locationSource: LocationSource = {
 				({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
 				({ code, message, PERMISSION_DENIED }) =>
 					code === PERMISSION_DENIED ? resolve(null) : reject(new Error(message)),
-				{ maximumAge: MAX_POSITION_AGE_MS, timeout: POSITION_TIMEOUT_MS },
+				{ timeout: POSITION_TIMEOUT_MS },
 			);
 		}),
 	getPlaceName: async () => null,
