@@ -54,4 +54,8 @@ test('the keyboard signs in, writes, opens an entry and returns to its row', asy
 	await page.keyboard.press('Escape');
 	await expect(getEntryRows(page)).toBeFocused();
 	await expect(page).toHaveURL('/');
+
+	await page.keyboard.press('/');
+	await getButton(page, 'Dates').press('/');
+	await expect(page.getByRole('textbox', { name: 'Search entries' })).toBeFocused();
 });
