@@ -18,6 +18,8 @@ export const COLUMN_CLASS_NAME = 'w-full max-w-[712px] self-center';
 /** The bottom padding that keeps the last row clear of two floating buttons. */
 export const FLOATING_BUTTON_CLEARANCE = 160;
 const NARROW_WINDOW_WIDTH = 360;
+/** A longer title, such as a tag's name, is set smaller. */
+const MAX_LARGE_TITLE_LENGTH = 15;
 
 interface PageHeaderProps {
 	readonly title?: string;
@@ -53,6 +55,7 @@ function PageTitle({ title, subtitle, actions }: PageHeaderProps) {
 					className={twJoin(
 						'flex-1',
 						isNarrow ? 'text-[40px] leading-[50px]' : 'text-[48px] leading-[60px]',
+						title.length > MAX_LARGE_TITLE_LENGTH && 'text-[30px] leading-[40px]',
 					)}
 				>
 					{title}

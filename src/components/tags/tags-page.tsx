@@ -51,7 +51,7 @@ function TagRow({ tag, entryCount, isFirst, isLast, onOpenMenu }: TagRowProps) {
 					onLongPress={onOpenMenu}
 				>
 					<Icon icon={Hash} size={18} tone="muted" />
-					<Text variant="strong" className="flex-1">
+					<Text variant="strong" className="flex-1 text-left">
 						{tag}
 					</Text>
 					<Text variant="detail">{formatNumber(entryCount)}</Text>

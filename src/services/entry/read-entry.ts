@@ -101,5 +101,7 @@ export function digestEntry({
 	const summaries = texts.map((text) => summarizeMarkdown(text));
 	const plainText = summaries.map((summary) => summary.plainText).join('\n');
 	const tags = new Set([...manualTags, ...summaries.flatMap(({ hashtags }) => hashtags)]);
-	return { plainText, preview: cutExcerpt(plainText, 0, PREVIEW_LENGTH), tags: [...tags].sort() };
+	const ellipsis = plainText.length > PREVIEW_LENGTH ? '…' : '';
+	const preview = cutExcerpt(plainText, 0, PREVIEW_LENGTH) + ellipsis;
+	return { plainText, preview, tags: [...tags].sort() };
 }
