@@ -8,6 +8,8 @@ interface LayoutState {
 	/** The open entry, from the request for a new one until that one's draft is stored. */
 	readonly replacedEntryId: string | null;
 	readonly activeTabName: string;
+	/** Counts uses of the Search shortcut, each of which focuses the field. */
+	readonly searchShortcutCount: number;
 }
 
 export const useLayoutStore = create<LayoutState>(() => ({
@@ -15,4 +17,5 @@ export const useLayoutStore = create<LayoutState>(() => ({
 	openEntryId: null,
 	replacedEntryId: null,
 	activeTabName: 'index',
+	searchShortcutCount: 0,
 }));

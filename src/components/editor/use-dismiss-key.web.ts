@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 
 export function useDismissKey(onDismiss: () => void): void {
 	const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
@@ -9,7 +9,8 @@ export function useDismissKey(onDismiss: () => void): void {
 		event.preventDefault();
 		onDismiss();
 	});
-	useEffect(() => {
+	// Listens from the commit in which the editor's field takes focus.
+	useLayoutEffect(() => {
 		const listener = (event: KeyboardEvent) => event.key === 'Escape' && handleKeyDown(event);
 		document.addEventListener('keydown', listener, true);
 		return () => document.removeEventListener('keydown', listener, true);

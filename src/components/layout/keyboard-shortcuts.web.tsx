@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { navigateFromRoot, useNewEntry } from '@/hooks/use-entry-navigation';
+import { useLayoutStore } from '@/stores/layout-store';
 
 import { Chip } from '../ui/chip';
 import { ListRow } from '../ui/list-row';
@@ -19,6 +20,11 @@ const SHORTCUT_KEYS = {
 	'Show this list': '?',
 };
 
+function openSearch(): void {
+	useLayoutStore.setState((state) => ({ searchShortcutCount: state.searchShortcutCount + 1 }));
+	navigateFromRoot('/search');
+}
+
 export function KeyboardShortcuts() {
 	const startNewEntry = useNewEntry();
 	const [isListOpen, setIsListOpen] = useState(false);
@@ -29,7 +35,7 @@ export function KeyboardShortcuts() {
 		if (target instanceof Element && target.closest('input, textarea, [aria-modal]')) return;
 		const actions: Record<string, () => void> = {
 			n: () => void startNewEntry(),
-			'/': () => navigateFromRoot('/search'),
+			'/': openSearch,
 			'?': () => setIsListOpen(true),
 			Escape: () => router.canDismiss() && router.back(),
 		};

@@ -8,6 +8,7 @@ import { type TextInput, View } from 'react-native';
 import { useEntryList } from '@/hooks/use-entry-lists';
 import { useIsWideLayout } from '@/hooks/use-layout';
 import { MAX_QUERY_LENGTH } from '@/services/search/search-query';
+import { useLayoutStore } from '@/stores/layout-store';
 import type { EntryFilter } from '@/types/entry';
 
 import { EntryList } from '../entry-list/entry-list';
@@ -45,7 +46,12 @@ export function SearchPage() {
 	const inputRef = useRef<TextInput>(null);
 	// On a phone the keyboard would cover the tab bar that was just pressed.
 	const isWide = useIsWideLayout();
-	useFocusEffect(useCallback(() => void (isWide && inputRef.current?.focus()), [isWide]));
+	const shortcutCount = useLayoutStore((state) => state.searchShortcutCount);
+	useFocusEffect(
+		useCallback(() => {
+			if (isWide || shortcutCount > 0) inputRef.current?.focus();
+		}, [isWide, shortcutCount]),
+	);
 
 	return (
 		<Page isTab title="Search" layout="list">
