@@ -1,4 +1,5 @@
-const SLICE_MS = 12;
+const SLICE_MS = 10;
+const ITEMS_PER_CHECK = 32;
 
 /**
  * Android stops timers in the background, where a loop that holds the write queue would then block
@@ -22,4 +23,17 @@ export function createTimeSlicer(): () => Promise<void> {
 		await yieldToEventLoop();
 		sliceStart = performance.now();
 	};
+}
+
+/** Calls `visitItem` for each of `items`, yielding as `createTimeSlicer` does. A few items never yield. */
+export async function visitInSlices<Item>(
+	items: Iterable<Item>,
+	visitItem: (item: Item) => void,
+): Promise<void> {
+	const yieldIfBusy = createTimeSlicer();
+	let visitedCount = 0;
+	for (const item of items) {
+		visitItem(item);
+		if (++visitedCount % ITEMS_PER_CHECK === 0) await yieldIfBusy();
+	}
 }

@@ -29,7 +29,13 @@ async function openDatabase() {
 		delay: 100,
 	});
 	const database = new pool.OpfsSAHPoolDb('/journal.db');
-	database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL;');
+	// Each OPFS call has a high fixed cost, above all in a private window, so pages are large.
+	// A launch reads the whole WAL, which the checkpoint interval keeps near 8 MB.
+	database.exec(`
+		PRAGMA page_size = 32768;
+		PRAGMA locking_mode = EXCLUSIVE;
+		PRAGMA journal_mode = WAL;
+		PRAGMA wal_autocheckpoint = 256;`);
 	const getStatement = createStatementCache(
 		(sql) => database.prepare(sql),
 		(statement) => statement.finalize(),

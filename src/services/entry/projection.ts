@@ -3,6 +3,7 @@ import { compileInsert, isAnyOf } from '@/db/expressions';
 import { entries, photos } from '@/db/schema/entries';
 import type { EntryContent } from '@/types/entry';
 import type { RecordState } from '@/types/record';
+import { visitInSlices } from '@/utils/time-slice';
 
 import type { Journal } from '../journal';
 import { isDraft, isPurged } from '../record/record-state';
@@ -69,11 +70,10 @@ export async function projectEntries(
 		})
 		.from(entries)
 		.where(isChanged);
-	const contents = new Map(
-		changes
-			.filter(({ state }) => !isDraft(state) && !isPurged(state))
-			.map(({ id, state }) => [id, readEntryContent(state)]),
-	);
+	const contents = new Map<string, EntryContent>();
+	await visitInSlices(changes, ({ id, state }) => {
+		if (!isDraft(state) && !isPurged(state)) contents.set(id, readEntryContent(state));
+	});
 
 	if (previousRows.length > 0) transaction.add(orm.delete(entries).where(isChanged));
 	const staleKeys: number[] = [];
@@ -92,8 +92,8 @@ export async function projectEntries(
 		createdAt: content.createdAt,
 		localDay: content.localDay,
 	}));
-	for (const [{ id, content }, sortKey] of await allocateSortKeys(journal, positions)) {
-		insertRows(transaction, id, sortKey, content);
-	}
+	await visitInSlices(await allocateSortKeys(journal, positions), ([{ id, content }, sortKey]) =>
+		insertRows(transaction, id, sortKey, content),
+	);
 	removeFromIndex(transaction, staleKeys);
 }

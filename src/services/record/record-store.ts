@@ -4,6 +4,7 @@ import type { Transaction } from '@/db/database';
 import { compileInsert, isAnyOf } from '@/db/expressions';
 import { records } from '@/db/schema/records';
 import type { Author, RecordState } from '@/types/record';
+import { visitInSlices } from '@/utils/time-slice';
 
 import { ENTRY_KIND } from '../entry/entry-fields';
 import { projectEntries } from '../entry/projection';
@@ -57,7 +58,7 @@ export async function writeRecords(
 	origin: ChangeOrigin = 'local',
 ): Promise<void> {
 	if (changes.length === 0) return;
-	for (const { id, previous, state, stateJson, syncStatus } of changes) {
+	await visitInSlices(changes, ({ id, previous, state, stateJson, syncStatus }) => {
 		transaction.add(
 			upsertRecord({
 				id,
@@ -69,7 +70,7 @@ export async function writeRecords(
 				...syncStatus,
 			}),
 		);
-	}
+	});
 	const entryChanges = changes.filter(({ state }) => state.kind === ENTRY_KIND);
 	for (const { id, previous, state } of entryChanges) {
 		if (previous)
