@@ -10,7 +10,7 @@ const TRANSFORMED_PACKAGES = [
 	'@exodus',
 	'@lodev09',
 	'@noble',
-	'@sentry',
+	'@sentry/react-native',
 	'@shopify',
 	'p-limit',
 	'(geo)?kdbush',
@@ -40,7 +40,10 @@ function createProject(platform) {
 			`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
 			'/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
 		],
-		setupFilesAfterEnv: ['<rootDir>/test/support/native-setup.js'],
+		setupFilesAfterEnv: [
+			'<rootDir>/test/support/hermes-globals.js',
+			'<rootDir>/test/support/native-setup.js',
+		],
 	};
 }
 

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import {
+	fireEvent,
+	isHiddenFromAccessibility,
+	render,
+	screen,
+} from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { requireContext } from 'expo-router/internal/testing';
 
@@ -54,6 +59,21 @@ export async function renderNativeApp({
 	return journal;
 }
 
+/** Text fields need a name; pressables, which receive `onClick` from Pressability, also a role. */
+function expectAccessibleControls(): void {
+	const controls = screen.UNSAFE_root.findAll(
+		({ type, props }) => typeof type === 'string' && (props.onClick ?? props.onChangeText),
+	).filter((control) => !isHiddenFromAccessibility(control));
+	for (const control of controls) {
+		const { onClick, role, accessibilityRole } = control.props;
+		expect(control).toHaveAccessibleName();
+		if (onClick) expect(role ?? accessibilityRole).toBeDefined();
+	}
+}
+
+/** Also checks that every control on the screen has a role and a name. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-	fireEvent.press(await screen.findByRole(role, { name }));
+	const control = await screen.findByRole(role, { name });
+	expectAccessibleControls();
+	fireEvent.press(control);
 }
