@@ -17,6 +17,11 @@ const PRAGMAS = [
 export interface Transaction {
 	add(statement: SqlStatement | QueryBuilder): void;
 	onCommit(callback: () => void): void;
+	/**
+	 * Commits without waiting for the disk. A power cut can then undo the whole transaction, so use
+	 * it only for what can be fetched or computed again.
+	 */
+	skipDiskSync(): void;
 }
 
 export interface Database {
@@ -46,10 +51,17 @@ export async function openDatabase(
 	}
 
 	const enqueue = pLimit(1);
+	let activeSyncMode = 'FULL';
 	const orm = createOrm(async (sql, params, method) => {
 		if (method === 'get') throw new Error('get() is unsupported; destructure the first row');
 		return { rows: await connection.query(toStatement({ sql, params })) };
 	});
+
+	async function setSyncMode(syncMode: string): Promise<void> {
+		if (syncMode === activeSyncMode) return;
+		await connection.query({ sql: `PRAGMA synchronous = ${syncMode}`, params: [] });
+		activeSyncMode = syncMode;
+	}
 
 	return {
 		orm,
@@ -57,14 +69,19 @@ export async function openDatabase(
 			enqueue(async () => {
 				const statements: SqlStatement[] = [];
 				const callbacks: (() => void)[] = [];
+				let syncMode = 'FULL';
 				const result = await task({
 					add: (statement) =>
 						statements.push(
 							'toSQL' in statement ? toStatement(statement.toSQL()) : statement,
 						),
 					onCommit: (callback) => callbacks.push(callback),
+					skipDiskSync: () => (syncMode = 'NORMAL'),
 				});
-				if (statements.length > 0) await connection.executeTransaction(statements);
+				if (statements.length > 0) {
+					await setSyncMode(syncMode);
+					await connection.executeTransaction(statements);
+				}
 				for (const callback of callbacks) callback();
 				return result;
 			}),

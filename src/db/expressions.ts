@@ -6,9 +6,16 @@ import type { SqlStatement } from '@/platform/sqlite/types';
 
 import { compileStatement, sqlBuilder } from './statements';
 
-/** `column IN values` with one parameter, so the SQL text is the same for any number of values. */
-export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[]): SQL {
-	return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+/**
+ * `column IN values` with one parameter, so the SQL text is the same for any number of values.
+ * A placeholder takes the values as JSON.
+ */
+export function isAnyOf(
+	column: SQLWrapper,
+	values: readonly (string | number)[] | Placeholder,
+): SQL {
+	const json = Array.isArray(values) ? JSON.stringify(values) : values;
+	return sql`${column} in (select value from json_each(${json}))`;
 }
 
 /**

@@ -1,9 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { ZodType } from 'zod';
 
 import type { Transaction } from '@/db/database';
 import { compileInsert } from '@/db/expressions';
 import { deviceValues } from '@/db/schema/records';
+import { cachePreparedQuery } from '@/db/statements';
 
 import type { Journal } from './journal';
 
@@ -15,6 +16,13 @@ export interface DeviceValue<Value> {
 }
 
 const upsertValue = compileInsert(deviceValues, deviceValues.key);
+const getValueQuery = cachePreparedQuery((orm) =>
+	orm
+		.select()
+		.from(deviceValues)
+		.where(eq(deviceValues.key, sql.placeholder('key')))
+		.prepare(),
+);
 
 export function defineDeviceValue<Value>(
 	key: string,
@@ -28,10 +36,7 @@ export async function getDeviceValue<Value>(
 	journal: Journal,
 	{ key, schema, defaultValue }: DeviceValue<Value>,
 ): Promise<Value> {
-	const [row] = await journal.database.orm
-		.select()
-		.from(deviceValues)
-		.where(eq(deviceValues.key, key));
+	const [row] = await getValueQuery(journal.database.orm).all({ key });
 	return row ? schema.parse(JSON.parse(row.value)) : defaultValue;
 }
 

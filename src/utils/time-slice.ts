@@ -5,7 +5,7 @@ const ITEMS_PER_CHECK = 32;
  * Android stops timers in the background, where a loop that holds the write queue would then block
  * the editor's last save. Idle callbacks keep running there; Safari and Node have none.
  */
-function yieldToEventLoop(): Promise<unknown> {
+export function yieldToEventLoop(): Promise<unknown> {
 	return new Promise((resolve) => {
 		setTimeout(resolve);
 		globalThis.requestIdleCallback?.(resolve);

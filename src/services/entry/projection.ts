@@ -1,6 +1,9 @@
+import { sql } from 'drizzle-orm';
+
 import type { Transaction } from '@/db/database';
 import { compileInsert, isAnyOf } from '@/db/expressions';
 import { entries, photos } from '@/db/schema/entries';
+import { cachePreparedQuery, compileStatement, sqlBuilder } from '@/db/statements';
 import type { EntryContent } from '@/types/entry';
 import type { RecordState } from '@/types/record';
 import { visitInSlices } from '@/utils/time-slice';
@@ -13,6 +16,22 @@ import { allocateSortKeys } from './sort-key';
 
 const insertEntry = compileInsert(entries);
 const insertPhoto = compileInsert(photos);
+const isChanged = isAnyOf(entries.id, sql.placeholder('ids'));
+const deleteEntries = compileStatement<{ ids: string }>(
+	sqlBuilder.delete(entries).where(isChanged),
+);
+const getPositionsQuery = cachePreparedQuery((orm) =>
+	orm
+		.select({
+			id: entries.id,
+			sortKey: entries.sortKey,
+			createdAt: entries.createdAt,
+			localDay: entries.localDay,
+		})
+		.from(entries)
+		.where(isChanged)
+		.prepare(),
+);
 
 function insertRows(
 	transaction: Transaction,
@@ -56,26 +75,14 @@ export async function projectEntries(
 	changes: readonly { readonly id: string; readonly state: RecordState }[],
 ): Promise<void> {
 	if (changes.length === 0) return;
-	const { orm } = journal.database;
-	const isChanged = isAnyOf(
-		entries.id,
-		changes.map(({ id }) => id),
-	);
-	const previousRows = await orm
-		.select({
-			id: entries.id,
-			sortKey: entries.sortKey,
-			createdAt: entries.createdAt,
-			localDay: entries.localDay,
-		})
-		.from(entries)
-		.where(isChanged);
+	const ids = JSON.stringify(changes.map(({ id }) => id));
+	const previousRows = await getPositionsQuery(journal.database.orm).all({ ids });
 	const contents = new Map<string, EntryContent>();
 	await visitInSlices(changes, ({ id, state }) => {
 		if (!isDraft(state) && !isPurged(state)) contents.set(id, readEntryContent(state));
 	});
 
-	if (previousRows.length > 0) transaction.add(orm.delete(entries).where(isChanged));
+	if (previousRows.length > 0) transaction.add(deleteEntries({ ids }));
 	const staleKeys: number[] = [];
 	for (const { id, sortKey, createdAt, localDay } of previousRows) {
 		const content = contents.get(id);

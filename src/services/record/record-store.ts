@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Transaction } from '@/db/database';
 import { compileInsert, isAnyOf } from '@/db/expressions';
 import { records } from '@/db/schema/records';
+import { cachePreparedQuery } from '@/db/statements';
 import type { Author, RecordState } from '@/types/record';
 import { visitInSlices } from '@/utils/time-slice';
 
@@ -30,6 +31,14 @@ export type RecordUpdate = (state: RecordState, author: Author) => RecordState;
 
 const upsertRecord = compileInsert(records, records.id, 'state');
 
+const getRecordsQuery = cachePreparedQuery((orm) =>
+	orm
+		.select()
+		.from(records)
+		.where(isAnyOf(records.id, sql.placeholder('ids')))
+		.prepare(),
+);
+
 export function getAuthor(journal: Journal): Author {
 	return { writerId: journal.writerId, time: journal.getTime() };
 }
@@ -38,13 +47,12 @@ export async function loadRecords(
 	journal: Journal,
 	ids: readonly string[],
 ): Promise<Map<string, StoredRecord>> {
-	const rows = await journal.database.orm.select().from(records).where(isAnyOf(records.id, ids));
+	const rows = await getRecordsQuery(journal.database.orm).all({ ids: JSON.stringify(ids) });
 	return new Map(rows.map((row) => [row.id, row]));
 }
 
 export async function loadRecord(journal: Journal, id: string): Promise<StoredRecord | undefined> {
-	const [row] = await journal.database.orm.select().from(records).where(eq(records.id, id));
-	return row;
+	return (await loadRecords(journal, [id])).get(id);
 }
 
 /**

@@ -74,6 +74,7 @@ async function indexBatch(
 	transaction: Transaction,
 	batchSize: number,
 ): Promise<number> {
+	transaction.skipDiskSync();
 	const deadline = performance.now() + BATCH_DURATION_MS;
 	const rows = await journal.database.orm
 		.select({

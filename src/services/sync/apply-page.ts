@@ -49,6 +49,8 @@ export function applyPage(
 ): Promise<void> {
 	const { journal, cipher } = session;
 	return journal.database.write(async (transaction) => {
+		// The cursor commits with the page, so a page lost to a power cut is pulled again.
+		transaction.skipDiskSync();
 		const checkpoint = await loadCheckpoint(session);
 		if (checkpoint.cursor !== since) throw new RequestError('cancelled');
 		const unreadableRows = new Map(Object.entries(checkpoint.unreadableRows));

@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit/function/noop';
 
+import { yieldToEventLoop } from '@/utils/time-slice';
 import { type PullResponse, pullResponseSchema } from '@common/api/sync';
 
 import { reconcileKey, requireKey } from '../encryption/key-registration';
@@ -44,6 +45,8 @@ export async function pullChanges(session: SyncSession, holdSeconds = 0): Promis
 		// Their failures surface where they are awaited.
 		nextPage = page.hasMore ? fetchPage(page.cursor) : null;
 		nextPage?.catch(noop);
+		// The request leaves only once the event loop has turned.
+		if (nextPage) await yieldToEventLoop();
 		const decodedPage = await decodePage(session, page);
 		await storing;
 		storing = applyPage(session, cursor, decodedPage);

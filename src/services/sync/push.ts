@@ -4,6 +4,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { isAnyOf } from '@/db/expressions';
 import { records } from '@/db/schema/records';
+import { cachePreparedQuery } from '@/db/statements';
 import { hasErrorCode, RequestError } from '@/errors/request-error';
 import { pushResponseSchema } from '@common/api/sync';
 
@@ -30,19 +31,24 @@ function addOutcomes(left: PushOutcome, right: PushOutcome): PushOutcome {
 	};
 }
 
+const getPendingQuery = cachePreparedQuery((orm) =>
+	orm
+		.select({
+			id: records.id,
+			baseUpdatedAt: records.baseUpdatedAt,
+			json: sql<string>`${records.state}`,
+		})
+		.from(records)
+		.where(sql`is_pending and ${isAnyOf(records.id, sql.placeholder('ids'))}`)
+		.prepare(),
+);
+
 /** The bases and the cursor come from one snapshot, so the server can tell if it never issued them. */
 function loadBatch(session: SyncSession, ids: readonly string[]) {
 	const { database } = session.journal;
 	return database.write(async () => {
 		const { cursor, unreadableRows } = await loadCheckpoint(session);
-		const rows = await database.orm
-			.select({
-				id: records.id,
-				baseUpdatedAt: records.baseUpdatedAt,
-				json: sql<string>`${records.state}`,
-			})
-			.from(records)
-			.where(sql`is_pending and ${isAnyOf(records.id, ids)}`);
+		const rows = await getPendingQuery(database.orm).all({ ids: JSON.stringify(ids) });
 		const batch = rows.filter(
 			({ id, json }) => !unreadableRows[id] && session.rejections.get(id)?.json !== json,
 		);
