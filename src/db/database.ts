@@ -12,6 +12,8 @@ const PRAGMAS = [
 	'temp_store = MEMORY',
 	'cache_size = -16000',
 ];
+/** Lets bulk writes overwrite an index page many times for one checkpoint. */
+const MAX_WAL_BYTES = 32 * 1024 * 1024;
 
 /** Collects statements that commit together once the `write` task has returned. */
 export interface Transaction {
@@ -40,10 +42,10 @@ export async function openDatabase(
 	connection: SqlConnection,
 	migrations: readonly string[],
 ): Promise<Database> {
+	const runPragma = (pragma: string) => connection.query({ sql: `PRAGMA ${pragma}`, params: [] });
 	try {
-		await Promise.all(
-			PRAGMAS.map((pragma) => connection.query({ sql: `PRAGMA ${pragma}`, params: [] })),
-		);
+		const [pageSizeRows] = await Promise.all(['page_size', ...PRAGMAS].map(runPragma));
+		await runPragma(`wal_autocheckpoint = ${MAX_WAL_BYTES / Number(pageSizeRows?.[0]?.[0])}`);
 		await migrateDatabase(connection, migrations);
 	} catch (error) {
 		await connection.close();
@@ -59,7 +61,7 @@ export async function openDatabase(
 
 	async function setSyncMode(syncMode: string): Promise<void> {
 		if (syncMode === activeSyncMode) return;
-		await connection.query({ sql: `PRAGMA synchronous = ${syncMode}`, params: [] });
+		await runPragma(`synchronous = ${syncMode}`);
 		activeSyncMode = syncMode;
 	}
 
