@@ -12,8 +12,6 @@ const PRAGMAS = [
 	'temp_store = MEMORY',
 	'cache_size = -16000',
 ];
-/** Lets bulk writes overwrite an index page many times for one checkpoint. */
-const MAX_WAL_BYTES = 32 * 1024 * 1024;
 
 /** Collects statements that commit together once the `write` task has returned. */
 export interface Transaction {
@@ -42,10 +40,10 @@ export async function openDatabase(
 	connection: SqlConnection,
 	migrations: readonly string[],
 ): Promise<Database> {
-	const runPragma = (pragma: string) => connection.query({ sql: `PRAGMA ${pragma}`, params: [] });
 	try {
-		const [pageSizeRows] = await Promise.all(['page_size', ...PRAGMAS].map(runPragma));
-		await runPragma(`wal_autocheckpoint = ${MAX_WAL_BYTES / Number(pageSizeRows?.[0]?.[0])}`);
+		await Promise.all(
+			PRAGMAS.map((pragma) => connection.query({ sql: `PRAGMA ${pragma}`, params: [] })),
+		);
 		await migrateDatabase(connection, migrations);
 	} catch (error) {
 		await connection.close();
@@ -61,7 +59,7 @@ export async function openDatabase(
 
 	async function setSyncMode(syncMode: string): Promise<void> {
 		if (syncMode === activeSyncMode) return;
-		await runPragma(`synchronous = ${syncMode}`);
+		await connection.query({ sql: `PRAGMA synchronous = ${syncMode}`, params: [] });
 		activeSyncMode = syncMode;
 	}
 

@@ -30,10 +30,12 @@ async function openDatabase() {
 	});
 	const database = new pool.OpfsSAHPoolDb('/journal.db');
 	// Each OPFS call has a high fixed cost, above all in a private window, so pages are large.
+	// A launch reads the whole WAL, which the checkpoint interval keeps near 8 MB.
 	database.exec(`
 		PRAGMA page_size = 32768;
 		PRAGMA locking_mode = EXCLUSIVE;
-		PRAGMA journal_mode = WAL;`);
+		PRAGMA journal_mode = WAL;
+		PRAGMA wal_autocheckpoint = 256;`);
 	const getStatement = createStatementCache(
 		(sql) => database.prepare(sql),
 		(statement) => statement.finalize(),

@@ -129,15 +129,13 @@ export async function updateIndex(journal: Journal, signal?: AbortSignal): Promi
 export function startIdleIndexing(journal: Journal): () => void {
 	const controller = new AbortController();
 	let timer: ReturnType<typeof setTimeout> | undefined;
-	const runIdleWork = async () => {
-		await updateIndex(journal, controller.signal);
-		// A launch reads the whole WAL, so it is left empty.
-		await journal.database.orm.run(sql`pragma wal_checkpoint(truncate)`);
-	};
 	const scheduleUpdate = () => {
 		clearTimeout(timer);
 		// After a failure the rows stay queued; the next search retries them and shows the error.
-		timer = setTimeout(() => runIdleWork().catch(() => undefined), IDLE_DELAY_MS);
+		timer = setTimeout(
+			() => updateIndex(journal, controller.signal).catch(() => undefined),
+			IDLE_DELAY_MS,
+		);
 	};
 	scheduleUpdate();
 	journal.events.on('recordsChanged', scheduleUpdate);
