@@ -1,7 +1,7 @@
 import { expect, getEntryRows, test, writeEntry } from '../support/browser';
 import { signIn, waitUntilSynced } from '../support/sign-in';
 
-test('1. a first entry, signed in, is listed with its tag and reaches the server', async ({
+test('check 1: a first entry, signed in, is listed with its tag and reaches the server', async ({
 	page,
 	server,
 }) => {

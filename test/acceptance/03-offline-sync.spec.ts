@@ -1,7 +1,11 @@
 import { expect, getEntryRows, test, writeEntry } from '../support/browser';
 import { signIn } from '../support/sign-in';
 
-test('3. entries written offline sync on reconnecting', async ({ page, server, openDevice }) => {
+test('check 3: entries written offline sync on reconnecting', async ({
+	page,
+	server,
+	openDevice,
+}) => {
 	const account = await server.createAccount();
 	const secondPage = await openDevice();
 	await Promise.all([signIn(page, account), signIn(secondPage, account)]);

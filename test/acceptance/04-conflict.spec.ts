@@ -2,7 +2,7 @@ import { expect, getButton, test } from '../support/browser';
 import { createConflict } from '../support/conflict';
 import { signIn } from '../support/sign-in';
 
-test('4. edits on two offline devices are both kept, with a banner', async ({
+test('check 4: edits on two offline devices are both kept, with a banner', async ({
 	page,
 	server,
 	openDevice,

@@ -16,7 +16,7 @@ import { createTestImage, LISBON_EXIF } from '../support/photos';
 import { chooseShareAction, confirmPage, getStatistic } from '../support/publishing-actions';
 import { signIn } from '../support/sign-in';
 
-test('a reader without an account sees the snapshot, views rise, and unpublishing gives not found', async ({
+test('check 10: a reader without an account sees the snapshot, views rise, and unpublishing gives not found', async ({
 	page,
 	server,
 	seedJournal,

@@ -4,7 +4,7 @@ import { findDrawnRedCorner } from '../support/photo-pixels';
 import { createTestImage } from '../support/photos';
 import { signIn } from '../support/sign-in';
 
-test('a failed upload keeps the text, and a retry brings the photo upright to a second device', async ({
+test('check 12: a failed upload keeps the text, and a retry brings the photo upright to a second device', async ({
 	page,
 	server,
 	openDevice,
