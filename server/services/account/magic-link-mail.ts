@@ -1,4 +1,4 @@
-import { escape } from 'es-toolkit';
+import { escape } from 'es-toolkit/string/escape';
 
 import { MAGIC_LINK_LIFETIME_MS } from '@common/api/limits';
 

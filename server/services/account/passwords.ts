@@ -1,5 +1,5 @@
 import { argon2id, hash, verify } from 'argon2';
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 
 import type { SetPasswordRequest } from '@common/api/account';
 import type { User } from '@common/api/auth';

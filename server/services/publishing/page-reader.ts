@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 
 import DataLoader from 'dataloader';
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 import { LRUCache } from 'lru-cache';
 
 import type { ServerContext } from '../../context';

@@ -6,7 +6,7 @@ import { isIP } from 'node:net';
 import type { Socket } from 'node:net';
 import { connect } from 'node:tls';
 
-import { withTimeout } from 'es-toolkit';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import ipaddr from 'ipaddr.js';
 
 const HTTPS_PORT = 443;

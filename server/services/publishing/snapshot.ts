@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { fileTypeFromBuffer } from 'file-type';
 
 import { ApiError } from '@common/api/errors';

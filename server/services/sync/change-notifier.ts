@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { chunk, noop } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { noop } from 'es-toolkit/function/noop';
 import pg from 'pg';
 import type { Client, Pool } from 'pg';
 import type { Logger } from 'pino';

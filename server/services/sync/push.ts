@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { PHOTO_GRACE_PERIOD_MS } from '@common/api/limits';
 import type { PushRequest, PushResponse, RecordWrite } from '@common/api/sync';

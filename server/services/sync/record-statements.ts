@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Queryable } from '../../db/pool';
 import type { SyncState } from '../account/users';

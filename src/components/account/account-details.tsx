@@ -7,11 +7,11 @@ import { useAccountStore } from '@/stores/account-store';
 import { formatBytes } from '@/utils/format-bytes';
 
 import { Button } from '../ui/button';
+import { ErrorMessage } from '../ui/error-message';
 import { ListRow } from '../ui/list-row';
 import { RowGroup } from '../ui/row-group';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
-import { ErrorMessage } from './error-message';
 import { PasswordForm } from './password-form';
 
 /** Storage and password. While the server is unreachable, the device list says so. */

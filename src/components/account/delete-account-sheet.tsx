@@ -2,8 +2,8 @@ import { useAccountDeletion } from '@/hooks/use-account';
 import { showToast } from '@/stores/toast';
 
 import { Button } from '../ui/button';
+import { ErrorMessage } from '../ui/error-message';
 import { Sheet, type SheetProps } from '../ui/sheet';
-import { ErrorMessage } from './error-message';
 import { TypedConfirmation } from './typed-confirmation';
 
 export function DeleteAccountSheet({ isOpen, onClose }: Pick<SheetProps, 'isOpen' | 'onClose'>) {

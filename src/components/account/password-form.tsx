@@ -9,8 +9,8 @@ import { newPasswordSchema } from '@common/api/account';
 import { passwordSchema } from '@common/api/auth';
 
 import { Button } from '../ui/button';
+import { ErrorMessage } from '../ui/error-message';
 import { FormField } from '../ui/form-field';
-import { ErrorMessage } from './error-message';
 
 interface PasswordFormProps {
 	readonly needsCurrentPassword: boolean;

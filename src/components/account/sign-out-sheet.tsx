@@ -8,10 +8,10 @@ import { isSignedIn, useAccountStore } from '@/stores/account-store';
 import { useSyncStore } from '@/stores/sync-store';
 
 import { Button } from '../ui/button';
+import { ErrorMessage } from '../ui/error-message';
 import { Notice } from '../ui/notice';
 import { Sheet } from '../ui/sheet';
 import { ErrorView, LoadingView } from '../ui/status-view';
-import { ErrorMessage } from './error-message';
 import { TypedConfirmation } from './typed-confirmation';
 
 interface SignOutSheetProps {

@@ -9,7 +9,7 @@ import type { Entry } from '@/types/entry';
 import { formatContext } from '@common/context-format';
 
 import { Button } from '../ui/button';
-import { ErrorMessage } from './error-message';
+import { ErrorMessage } from '../ui/error-message';
 import { ActivityForm, StepsForm } from './motion-forms';
 import { MusicForm } from './music-form';
 import { PlaceForm } from './place-form';

@@ -14,11 +14,11 @@ import { setEntryFields } from '@/services/entry/entry-updates';
 import { formatCoordinates } from '@common/context-format';
 
 import { Button } from '../ui/button';
+import { ErrorMessage } from '../ui/error-message';
 import { FormField } from '../ui/form-field';
 import { ListRow } from '../ui/list-row';
 import { RowGroup } from '../ui/row-group';
 import { Spinner } from '../ui/spinner';
-import { ErrorMessage } from './error-message';
 import type { ItemFormProps } from './item-form-props';
 
 const formSchema = z.object({ placeName: labelSchema.min(1, 'Enter a name for this place.') });

@@ -15,9 +15,9 @@ import { parseWeatherCode, toFahrenheit, WEATHER_CODES, WEATHER_LABELS } from '@
 
 import { Button } from '../ui/button';
 import { ChoiceChips } from '../ui/chip';
+import { ErrorMessage } from '../ui/error-message';
 import { FormField } from '../ui/form-field';
 import { WEATHER_ICONS } from './context-items';
-import { ErrorMessage } from './error-message';
 import type { ItemFormProps } from './item-form-props';
 
 const { usesFahrenheit } = locale;

@@ -16,9 +16,9 @@ import {
 import { useAccountStore } from '@/stores/account-store';
 import { clearKeyProposals, useKeyProposalStore } from '@/stores/key-proposal-store';
 
-import { ErrorMessage } from '../account/error-message';
 import type { StepPageProps } from '../sign-in/step-page';
 import { Button } from '../ui/button';
+import { ErrorMessage } from '../ui/error-message';
 import { ListRow } from '../ui/list-row';
 import { RowGroup } from '../ui/row-group';
 import { NewCodeSteps } from './new-code-steps';

@@ -10,8 +10,8 @@ import { formatLocalDay } from '@/utils/format-date';
 import { Button } from '../ui/button';
 import { Chip, ChipGroup, ChoiceChips } from '../ui/chip';
 import { DayPicker } from '../ui/day-picker';
+import { ErrorText } from '../ui/error-message';
 import { LabelledGroup } from '../ui/row-group';
-import { Text } from '../ui/text';
 
 export type DayRange = Pick<EntryFilter, 'fromDay' | 'toDay'>;
 
@@ -75,11 +75,7 @@ export function DayRangePicker({ initialRange, onApply }: DayRangePickerProps) {
 					}}
 				/>
 			</LabelledGroup>
-			{isReversed && (
-				<Text role="alert" variant="detail" tone="danger" className="px-1">
-					The first day must be on or before the last.
-				</Text>
-			)}
+			{isReversed && <ErrorText message="The first day must be on or before the last." />}
 			<Button label="Apply" isDisabled={isReversed} onPress={() => onApply(range)} />
 		</>
 	);

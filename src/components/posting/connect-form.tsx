@@ -8,8 +8,8 @@ import { authBrowser } from '@/platform/auth-browser';
 import { beginAuthorization, type MastodonContext } from '@/services/mastodon/connection';
 import { mastodonOriginSchema } from '@/services/mastodon/instance';
 
-import { ErrorMessage } from '../account/error-message';
 import { Button } from '../ui/button';
+import { ErrorMessage } from '../ui/error-message';
 import { FormField } from '../ui/form-field';
 import { Text } from '../ui/text';
 

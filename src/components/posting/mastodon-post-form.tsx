@@ -10,9 +10,9 @@ import { composePostText, countPostCharacters } from '@/services/publishing/post
 import { MASTODON_ACCOUNT, type PostLimits } from '@/services/publishing/sharing-values';
 import { formatCount } from '@/utils/format-number';
 
-import { ErrorMessage } from '../account/error-message';
 import { Button } from '../ui/button';
 import { ChoiceChips } from '../ui/chip';
+import { ErrorMessage } from '../ui/error-message';
 import { LabelledGroup } from '../ui/row-group';
 import { PhotoChoices } from './photo-choices';
 import { type PostFormProps, PostTextFields } from './post-text-fields';

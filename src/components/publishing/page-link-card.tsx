@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { shareText } from '@/platform/text-share';
 
-import { ErrorMessage } from '../account/error-message';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
+import { ErrorMessage } from '../ui/error-message';
 import { Text } from '../ui/text';
 import { CopyLinkButton } from './copy-link-button';
 import { openLink } from './link-actions';

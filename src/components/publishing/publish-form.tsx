@@ -16,8 +16,8 @@ import type { Entry } from '@/types/entry';
 import type { Publication } from '@common/api/publishing';
 import { formatWeather } from '@common/context-format';
 
-import { ErrorMessage } from '../account/error-message';
 import { Button } from '../ui/button';
+import { ErrorMessage } from '../ui/error-message';
 import { SwitchRow } from '../ui/list-row';
 import { RowGroup } from '../ui/row-group';
 import { Text } from '../ui/text';

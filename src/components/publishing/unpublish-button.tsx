@@ -8,8 +8,8 @@ import type { KnownPage } from '@/services/publishing/sharing-values';
 import { apiClient } from '@/stores/account-store';
 import { showToast } from '@/stores/toast';
 
-import { ErrorMessage } from '../account/error-message';
 import { Button } from '../ui/button';
+import { ErrorMessage } from '../ui/error-message';
 import { Notice } from '../ui/notice';
 import { DelayedRemovalNotice } from './delayed-removal-notice';
 

@@ -12,11 +12,11 @@ import { showErrorToast, showToast } from '@/stores/toast';
 import { type Reminder, reminderSchema } from '@/types/reminder';
 
 import { Button } from '../ui/button';
+import { ErrorText } from '../ui/error-message';
 import { FormField } from '../ui/form-field';
 import { ListRow } from '../ui/list-row';
 import { LabelledGroup, RowGroup } from '../ui/row-group';
 import { Sheet } from '../ui/sheet';
-import { Text } from '../ui/text';
 import { TimeField } from '../ui/time-field';
 import { WeekdayPicker } from './weekday-picker';
 
@@ -27,14 +27,6 @@ interface ReminderSheetProps {
 	/** Opens the sheet again with values that were closed unsaved. */
 	readonly onResume: (reminder: Reminder) => void;
 	readonly onClosed: () => void;
-}
-
-function ErrorLine({ message }: { readonly message: string | undefined }) {
-	return message ? (
-		<Text role="alert" variant="detail" tone="danger" className="px-1">
-			{message}
-		</Text>
-	) : null;
 }
 
 export function ReminderSheet({ reminder, isNew, onSave, onResume, onClosed }: ReminderSheetProps) {
@@ -93,7 +85,7 @@ export function ReminderSheet({ reminder, isNew, onSave, onResume, onClosed }: R
 						<WeekdayPicker value={value} onChange={onChange} />
 					)}
 				/>
-				<ErrorLine message={errors.weekdays?.message} />
+				<ErrorText message={errors.weekdays?.message} />
 			</LabelledGroup>
 			<FormField
 				multiline
@@ -108,7 +100,7 @@ export function ReminderSheet({ reminder, isNew, onSave, onResume, onClosed }: R
 				}
 				className="min-h-20 web:resize-none"
 			/>
-			<ErrorLine message={errors.root?.message} />
+			<ErrorText message={errors.root?.message} />
 			<View className="gap-2">
 				<Button label="Save" isBusy={isSubmitting} onPress={submitForm} />
 				{!isNew && (

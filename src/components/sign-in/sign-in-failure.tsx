@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { OtherAccountError } from '@/services/account/sign-in';
 import { useAccountStore } from '@/stores/account-store';
 
-import { ErrorMessage } from '../account/error-message';
 import { SignOutSheet } from '../account/sign-out-sheet';
 import { Button } from '../ui/button';
+import { ErrorMessage } from '../ui/error-message';
 
 /** Shows why signing in failed, and offers the erase that another account needs. */
 export function SignInFailure({ error }: { readonly error: unknown }) {

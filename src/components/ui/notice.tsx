@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import { Announcement } from './announcement';
 import { Card } from './card';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -32,6 +33,7 @@ export function Notice({
 			className={twMerge('flex-row gap-3', className)}
 			{...props}
 		>
+			{isError && <Announcement message={title} />}
 			<View className="pt-0.5">
 				<Icon icon={icon} tone={isError ? 'danger' : 'muted'} />
 			</View>

@@ -3,6 +3,7 @@ import { type ReactNode, type Ref, useId, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import { Announcement } from './announcement';
 import { Icon } from './icon';
 import { usePalette } from './palette';
 import { Text } from './text';
@@ -75,6 +76,7 @@ export function TextField({
 				/>
 				{trailing}
 			</View>
+			{errorMessage ? <Announcement message={errorMessage} /> : null}
 			{note ? (
 				<Text
 					id={noteId}

@@ -11,11 +11,11 @@ import { deleteTemplate, type QuickTemplate, saveTemplate } from '@/services/wat
 import { showErrorToast, showToast } from '@/stores/toast';
 
 import { Button } from '../ui/button';
+import { ErrorText } from '../ui/error-message';
 import { FormField } from '../ui/form-field';
 import { SwitchRow } from '../ui/list-row';
 import { RowGroup } from '../ui/row-group';
 import { Sheet } from '../ui/sheet';
-import { Text } from '../ui/text';
 
 interface TemplateSheetProps {
 	readonly initialValues: TemplateFormValues;
@@ -85,11 +85,7 @@ export function TemplateSheet({ initialValues, storedTemplate, onClosed }: Templ
 					</RowGroup>
 				)}
 			/>
-			{formState.errors.root && (
-				<Text role="alert" variant="detail" tone="danger" className="px-1">
-					{formState.errors.root.message}
-				</Text>
-			)}
+			{formState.errors.root && <ErrorText message={formState.errors.root.message} />}
 			<View className="gap-2">
 				<Button label="Save" isBusy={formState.isSubmitting} onPress={submitForm} />
 				{original && (

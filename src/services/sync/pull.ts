@@ -8,6 +8,9 @@ import { applyPage } from './apply-page';
 import { decodePage } from './decode-page';
 import { loadCheckpoint, type SyncSession } from './sync-session';
 
+/** A smaller page is stored in less time than a timer takes. */
+const MIN_OVERLAPPED_ROW_COUNT = 20;
+
 /**
  * Merges every page after the stored cursor and returns the number of rows. With `holdSeconds`
  * the server holds an empty first page until something changes.
@@ -46,7 +49,7 @@ export async function pullChanges(session: SyncSession, holdSeconds = 0): Promis
 		nextPage = page.hasMore ? fetchPage(page.cursor) : null;
 		nextPage?.catch(noop);
 		// The request leaves only once the event loop has turned.
-		if (nextPage) await yieldToEventLoop();
+		if (nextPage && page.rows.length >= MIN_OVERLAPPED_ROW_COUNT) await yieldToEventLoop();
 		const decodedPage = await decodePage(session, page);
 		await storing;
 		storing = applyPage(session, cursor, decodedPage);
