@@ -32,7 +32,9 @@ export function KeyboardShortcuts() {
 	const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
 		const { target, key, ctrlKey, metaKey, altKey, repeat } = event;
 		if (ctrlKey || metaKey || altKey || repeat || event.defaultPrevented) return;
-		if (target instanceof Element && target.closest('input, textarea, [aria-modal]')) return;
+		if (target instanceof Element && target.closest('input, textarea')) return;
+		// Not by `target`: focus falls to the body when an overlay removes the focused element.
+		if (document.querySelector('[aria-modal]')) return;
 		const actions: Record<string, () => void> = {
 			n: () => void startNewEntry(),
 			'/': openSearch,

@@ -13,6 +13,7 @@ import { useLockoutSeconds } from '@/hooks/use-lock';
 import { playHaptic } from '@/platform/haptics';
 import { PASSCODE_LENGTH } from '@/services/lock/passcode';
 
+import { Announcement } from '../ui/announcement';
 import { Text } from '../ui/text';
 import { HardwareKeys } from './hardware-keys';
 import { Keypad } from './keypad';
@@ -81,6 +82,7 @@ export function PasscodeInput({
 			>
 				{errorMessage ?? instruction}
 			</Text>
+			{refusal && <Announcement message={refusal.message} />}
 			<Animated.View style={shakeStyle}>
 				<View
 					accessible
