@@ -24,4 +24,7 @@ export async function migrateDatabase(
 		];
 		await connection.executeTransaction(statements.map((sql) => ({ sql, params: [] })));
 	}
+	// Migrations leave a large WAL, which every launch would read.
+	if (appliedCount < migrations.length)
+		await connection.query({ sql: 'PRAGMA wal_checkpoint(TRUNCATE)', params: [] });
 }
