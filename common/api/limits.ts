@@ -1,6 +1,7 @@
+import { DAY_MS } from '../time-zone';
+
 const MEBIBYTE = 1024 * 1024;
 const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** UTF-8 bytes of one payload: ten encrypted 100,000-character versions in the worst case. */
 export const MAX_PAYLOAD_BYTES = 8 * MEBIBYTE;
@@ -29,7 +30,8 @@ export const MAGIC_LINK_LIFETIME_MS = 15 * MINUTE_MS;
 /** Age up to which a session may set a password without `currentPassword`. */
 export const FRESH_SESSION_MS = 15 * MINUTE_MS;
 
-export const TRASH_RETENTION_MS = 30 * DAY_MS;
+export const TRASH_RETENTION_DAYS = 30;
+export const TRASH_RETENTION_MS = TRASH_RETENTION_DAYS * DAY_MS;
 /** Time for which a photo that no record references is kept: an upload can precede its record. */
 export const PHOTO_GRACE_PERIOD_MS = 30 * DAY_MS;
 /** A cursor whose write was superseded longer ago than this gets a 410. */

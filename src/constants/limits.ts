@@ -1,3 +1,2 @@
 export const MAX_ENTRY_LENGTH = 100_000;
 export const ENTRY_TOO_LONG_MESSAGE = 'An entry holds up to 100,000 characters.';
-export const TRASH_RETENTION_DAYS = 30;

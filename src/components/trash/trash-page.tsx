@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 
-import { TRASH_RETENTION_DAYS } from '@/constants/limits';
+import { TRASH_RETENTION_DAYS } from '@common/api/limits';
 import { useEntryUpdater } from '@/hooks/use-entry';
 import { useOpenJournal } from '@/hooks/use-runtime';
 import { useEntryPurge, useTrashList } from '@/hooks/use-trash';

@@ -1,4 +1,6 @@
 import { and, eq, isNull, not, sql } from 'drizzle-orm';
+import { debounce } from 'es-toolkit/function/debounce';
+import { noop } from 'es-toolkit/function/noop';
 
 import type { Transaction } from '@/db/database';
 import { compileInsert, isAnyOf } from '@/db/expressions';
@@ -12,7 +14,7 @@ import { createTimeSlicer } from '@/utils/time-slice';
 import { countWords } from '@common/word-count';
 
 import { digestEntry, readEntryContent } from '../entry/read-entry';
-import type { Journal } from '../journal';
+import { type Journal, subscribeToEvent } from '../journal';
 import { STARRED_TOKEN, toIndexTokens, toTagToken } from './tokenizer';
 
 const FIRST_BATCH_SIZE = 16;
@@ -128,20 +130,14 @@ export async function updateIndex(journal: Journal, signal?: AbortSignal): Promi
 /** Updates the index whenever writing pauses, until the returned function is called. */
 export function startIdleIndexing(journal: Journal): () => void {
 	const controller = new AbortController();
-	let timer: ReturnType<typeof setTimeout> | undefined;
-	const scheduleUpdate = () => {
-		clearTimeout(timer);
-		// After a failure the rows stay queued; the next search retries them and shows the error.
-		timer = setTimeout(
-			() => updateIndex(journal, controller.signal).catch(() => undefined),
-			IDLE_DELAY_MS,
-		);
-	};
+	const { signal } = controller;
+	// After a failure the rows stay queued; the next search retries them and shows the error.
+	const scheduleUpdate = debounce(
+		() => void updateIndex(journal, signal).catch(noop),
+		IDLE_DELAY_MS,
+		{ signal },
+	);
 	scheduleUpdate();
-	journal.events.on('recordsChanged', scheduleUpdate);
-	return () => {
-		controller.abort();
-		clearTimeout(timer);
-		journal.events.off('recordsChanged', scheduleUpdate);
-	};
+	subscribeToEvent(journal, 'recordsChanged', signal, scheduleUpdate);
+	return () => controller.abort();
 }

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { clamp } from 'es-toolkit/math/clamp';
 
-import { TRASH_RETENTION_DAYS } from '@/constants/limits';
 import { entries } from '@/db/schema/entries';
 import type { EntryListItem } from '@/types/entry';
+import { TRASH_RETENTION_DAYS } from '@common/api/limits';
 import { DAY_MS } from '@common/time-zone';
 
 import { type PageRequest, selectEntryPage } from '../entry/entry-list';
