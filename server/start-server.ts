@@ -16,6 +16,8 @@ import { createSmtpMailer } from './services/mailer';
 import { MAINTENANCE_INTERVAL_MS, runMaintenance } from './services/maintenance';
 import { systemNetwork } from './services/publishing/public-fetch';
 import { ChangeNotifier } from './services/sync/change-notifier';
+import { PollingSessions } from './services/sync/polling-sessions';
+import { PushQueue } from './services/sync/push-queue';
 
 export interface RunningServer {
 	/** The address that the server listens on, which differs from `publicUrl` behind a proxy. */
@@ -54,6 +56,8 @@ async function createContext(config: ServerConfig, logger: Logger): Promise<Serv
 		mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
 		outboundNetwork: systemNetwork,
 		changeNotifier: new ChangeNotifier(pool, config.databaseUrl, logger),
+		pollingSessions: new PollingSessions(),
+		pushQueue: new PushQueue(),
 		backgroundTasks: new BackgroundTasks(logger),
 		getTime: Date.now,
 	};

@@ -7,19 +7,33 @@ import { authenticateToken } from '../services/account/sessions';
 import type { Session } from '../services/account/sessions';
 import { isNavigation, sendWebApp } from './web-app';
 
+declare module 'fastify' {
+	interface FastifyContextConfig {
+		/** The route's own statements refuse a revoked session, so it may reuse that of a long poll. */
+		readonly checksSession?: boolean;
+	}
+}
+
+export function getBearerToken(request: FastifyRequest): string {
+	const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+	if (token) return token;
+	throw new ApiError('unauthorized', 'Expected a bearer token', { field: 'authorization' });
+}
+
 /** Requires a bearer token on every route of `scope`, before the body is read. */
 export function requireSession(scope: FastifyInstance, context: ServerContext): void {
 	scope.decorateRequest('session', null);
 	scope.addHook('onRequest', async (request, reply) => {
 		// A screen of the web app can have the same path as an API route.
 		if (isNavigation(request)) return sendWebApp(reply);
-		const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-		if (!token) {
-			throw new ApiError('unauthorized', 'Expected a bearer token', {
-				field: 'authorization',
-			});
-		}
-		request.setDecorator('session', await authenticateToken(context, token));
+		const token = getBearerToken(request);
+		const pollingSession = request.routeOptions.config.checksSession
+			? context.pollingSessions.findSession(token)
+			: undefined;
+		request.setDecorator(
+			'session',
+			pollingSession ?? (await authenticateToken(context, token)),
+		);
 		reply.header('cache-control', 'no-store');
 	});
 }

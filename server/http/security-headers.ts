@@ -1,4 +1,4 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import helmet from 'helmet';
 
 const LOCAL_SOURCES = ["'self'", 'blob:', 'data:'];
@@ -21,16 +21,41 @@ const CONTENT_SECURITY_POLICY = {
 	frameAncestors: ["'self'"],
 };
 
+/** For JSON and photos: the policy allows nothing, and the headers that govern documents are left out. */
+const DATA_HEADER_OPTIONS = {
+	contentSecurityPolicy: {
+		useDefaults: false,
+		directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+	},
+	crossOriginOpenerPolicy: false,
+	crossOriginResourcePolicy: false,
+	originAgentCluster: false,
+	referrerPolicy: false,
+	xDnsPrefetchControl: false,
+	xDownloadOptions: false,
+	xFrameOptions: false,
+	xPermittedCrossDomainPolicies: false,
+	xXssProtection: false,
+};
+
+/** Only a script sends one: never a navigation, a frame or an embedded resource. */
+function hasBearerToken({ headers }: FastifyRequest): boolean {
+	return headers.authorization?.startsWith('Bearer ') === true;
+}
+
 /**
  * A route overrides a header with `reply.header`. helmet is used directly because @fastify/helmet
  * parses its options again for every request.
  */
 export function registerSecurityHeaders(app: FastifyInstance, publicUrl: string): void {
-	const setHeaders = helmet({
+	const strictTransportSecurity = publicUrl.startsWith('https:') && { includeSubDomains: false };
+	const setDocumentHeaders = helmet({
 		contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
-		strictTransportSecurity: publicUrl.startsWith('https:') && { includeSubDomains: false },
+		strictTransportSecurity,
 	});
+	const setDataHeaders = helmet({ ...DATA_HEADER_OPTIONS, strictTransportSecurity });
 	app.addHook('onRequest', (request, reply, done) => {
+		const setHeaders = hasBearerToken(request) ? setDataHeaders : setDocumentHeaders;
 		setHeaders(request.raw, reply.raw, () => done());
 	});
 }

@@ -6,9 +6,11 @@ import { idParamsSchema } from '@common/api/primitives';
 import { pullQuerySchema, pushRequestSchema, putRecordRequestSchema } from '@common/api/sync';
 
 import type { ServerContext } from '../context';
-import { getSession } from '../http/authentication';
+import { getBearerToken, getSession } from '../http/authentication';
 import { pullRecords } from '../services/sync/pull';
 import { pushRecords } from '../services/sync/push';
+
+const PUSH_OPTIONS = { bodyLimit: MAX_PUSH_BYTES, config: { checksSession: true } };
 
 export function registerSyncRoutes(app: FastifyInstance, context: ServerContext): void {
 	app.get('/sync', (request, reply) => {
@@ -17,16 +19,18 @@ export function registerSyncRoutes(app: FastifyInstance, context: ServerContext)
 		reply.raw.once('close', () => {
 			if (!reply.raw.writableEnded) disconnection.abort();
 		});
-		return pullRecords(context, getSession(request), query, disconnection.signal);
+		const session = getSession(request);
+		const pull = pullRecords(context, session, query, disconnection.signal);
+		return context.pollingSessions.trackPoll(getBearerToken(request), session, pull);
 	});
 
-	app.post('/sync', { bodyLimit: MAX_PUSH_BYTES }, (request) => {
+	app.post('/sync', PUSH_OPTIONS, (request) => {
 		const body = parseRequest(pushRequestSchema, request.body);
 		const session = getSession(request);
 		return pushRecords(context, session, body);
 	});
 
-	app.put('/entries/:id', { bodyLimit: MAX_PUSH_BYTES, compress: false }, async (request) => {
+	app.put('/entries/:id', { ...PUSH_OPTIONS, compress: false }, async (request) => {
 		const { id } = parseRequest(idParamsSchema, request.params);
 		const { cursor, ...write } = parseRequest(putRecordRequestSchema, request.body);
 		const session = getSession(request);

@@ -2,7 +2,7 @@ import DataLoader from 'dataloader';
 
 import type { Queryable } from '../db/pool';
 import { findSessions } from './account/sessions';
-import { applyPushes, lookUpRecords } from './sync/record-statements';
+import { applyPushes } from './sync/apply-pushes';
 
 const MAX_BATCH_SIZE = 64;
 
@@ -24,7 +24,6 @@ export function createBatchedQueries(pool: Queryable) {
 	}
 	return {
 		sessions: createLoader(findSessions),
-		recordLookups: createLoader(lookUpRecords),
 		pushes: createLoader(applyPushes),
 	};
 }

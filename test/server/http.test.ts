@@ -66,6 +66,14 @@ describe('web app', () => {
 		expect(headers.get('x-content-type-options')).toBe('nosniff');
 	});
 
+	it('forbids everything in the policy of a response to a bearer token', async () => {
+		const { headers } = await getPath('/sync', { authorization: 'Bearer unknown' });
+		expect(headers.get('content-security-policy')).toBe(
+			"default-src 'none';frame-ancestors 'none'",
+		);
+		expect(headers.get('x-content-type-options')).toBe('nosniff');
+	});
+
 	it.each(['br', 'gzip', 'identity'])(
 		'serves the %s file of a hashed asset as immutable',
 		async (encoding) => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as delay } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop, setTimeout as delay } from 'node:timers/promises';
 
 import { chunk } from 'es-toolkit/array/chunk';
 import { noop } from 'es-toolkit/function/noop';
@@ -9,6 +9,7 @@ import type { Logger } from 'pino';
 
 import { CONNECTION_OPTIONS } from '../../db/pool';
 import { ChangeSubscription } from './change-subscription';
+import type { CommittedPush } from './change-subscription';
 
 const CHANNEL = 'account_changes';
 const RECONNECT_DELAY_MS = 500;
@@ -85,8 +86,8 @@ export class ChangeNotifier {
 		return subscription;
 	}
 
-	publishChange(userId: string): void {
-		this.signalSubscribers([userId]);
+	publishChange(userId: string, committedPush?: CommittedPush): void {
+		this.signalSubscribers([userId], committedPush);
 		this.unsentUserIds.add(userId);
 		this.sendTask ??= this.sendNotifications();
 	}
@@ -95,13 +96,16 @@ export class ChangeNotifier {
 		await this.sendTask;
 	}
 
-	private signalSubscribers(userIds: Iterable<string>): void {
+	private signalSubscribers(userIds: Iterable<string>, committedPush?: CommittedPush): void {
 		for (const userId of userIds) {
-			this.subscriptions.get(userId)?.forEach((subscription) => subscription.signalChange());
+			this.subscriptions
+				.get(userId)
+				?.forEach((subscription) => subscription.signalChange(committedPush));
 		}
 	}
 
 	private async sendNotifications(): Promise<void> {
+		await yieldToEventLoop();
 		while (this.unsentUserIds.size > 0) {
 			const batches = chunk([...this.unsentUserIds], MAX_IDS_PER_NOTIFICATION);
 			this.unsentUserIds.clear();

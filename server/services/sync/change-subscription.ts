@@ -1,24 +1,32 @@
+import type { PlannedPush, PushReceipt } from './apply-pushes';
+
+/** A push that this process has committed, from which a long poll can answer without a query. */
+export interface CommittedPush {
+	readonly push: PlannedPush;
+	readonly receipt: PushReceipt;
+}
+
 /** One long poll's interest in an account. A change that precedes `waitForChange` is retained. */
 export class ChangeSubscription {
-	private hasPendingChange = false;
+	private pendingChange: CommittedPush | 'unknown' | undefined;
 	private isClosed = false;
 	private resumeWaiter: (() => void) | undefined;
 
 	constructor(private readonly onClose: () => void) {}
 
-	signalChange(): void {
-		this.hasPendingChange = true;
+	signalChange(committedPush?: CommittedPush): void {
+		this.pendingChange = (!this.pendingChange && committedPush) || 'unknown';
 		this.resumeWaiter?.();
 	}
 
-	/** Resolves to false if the subscription closed without a change. */
-	async waitForChange(): Promise<boolean> {
-		if (!this.hasPendingChange && !this.isClosed) {
+	/** Resolves to the push if that was the only change, and to undefined if the subscription closed without one. */
+	async waitForChange(): Promise<CommittedPush | 'unknown' | undefined> {
+		if (!this.pendingChange && !this.isClosed) {
 			await new Promise<void>((resolve) => (this.resumeWaiter = resolve));
 		}
-		const { hasPendingChange } = this;
-		this.hasPendingChange = false;
-		return hasPendingChange;
+		const { pendingChange } = this;
+		this.pendingChange = undefined;
+		return pendingChange;
 	}
 
 	close(): void {

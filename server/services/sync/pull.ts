@@ -1,9 +1,12 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
 import { PULL_PAGE_BYTES } from '@common/api/limits';
 import type { PullQuery, PullResponse, RecordRow } from '@common/api/sync';
 
 import type { ServerContext } from '../../context';
 import type { Session } from '../account/sessions';
 import { getAccountRow } from '../account/users';
+import type { CommittedPush } from './change-subscription';
 import { createUnknownCursorError, formatCursor, getCursorCondition, parseCursor } from './cursor';
 
 interface AccountColumns {
@@ -64,6 +67,34 @@ async function readPage(
 	};
 }
 
+/** What `readPage` would return, if `push` directly follows `emptyPage` and the session is not revoked. */
+function buildPage(
+	session: Session,
+	query: PullQuery,
+	emptyPage: PullResponse,
+	{ push: { writeId, state, plan }, receipt }: CommittedPush,
+): PullResponse | undefined {
+	const isNextWrite = parseCursor(emptyPage.cursor).writeId === state.lastWriteId;
+	const isAuthorized = receipt.sessionIds.includes(session.id);
+	if (!isNextWrite || !isAuthorized || plan.acceptedWrites.length > query.limit) return undefined;
+	return {
+		rows: plan.acceptedWrites.map(
+			({ write: { id, formatVersion, keyId, payload }, updatedAt }) => ({
+				id,
+				updatedAt,
+				writeId,
+				formatVersion,
+				keyId,
+				payload,
+			}),
+		),
+		cursor: formatCursor(plan.lastUpdatedAt, writeId),
+		hasMore: false,
+		recordCount: receipt.recordCount,
+		keyId: state.keyId,
+	};
+}
+
 /** With `timeoutSeconds`, holds an empty page until a change, the timeout, `signal` or shutdown. */
 export async function pullRecords(
 	context: ServerContext,
@@ -79,7 +110,13 @@ export async function pullRecords(
 		for (;;) {
 			const page = await readPage(context, session, query);
 			const hasChanged = page.rows.length > 0 || page.keyId !== session.keyId;
-			if (hasChanged || !(await subscription.waitForChange())) return page;
+			const change = hasChanged ? undefined : await subscription.waitForChange();
+			if (!change) return page;
+			if (change === 'unknown') continue;
+			// The writer's own poll only confirms its push, so the other devices go first.
+			if (change.push.origin?.sessionId === session.id) await yieldToEventLoop();
+			const nextPage = buildPage(session, query, page, change);
+			if (nextPage) return nextPage;
 		}
 	} finally {
 		subscription.close();

@@ -7,7 +7,7 @@ import type { ServerContext } from '../../context';
 import { runTransaction } from '../../db/pool';
 import { lockAccount } from '../account/users';
 import { setPhotoExpiry } from '../photos/expiry';
-import { applyPushes } from './record-statements';
+import { applyLockedPush } from './apply-pushes';
 import { planWrites } from './write-plan';
 import type { StoredRecordInfo } from './write-plan';
 
@@ -29,7 +29,7 @@ function purgeBatch(context: ServerContext, userId: string, now: number): Promis
 		if (rows.length === 0) return 0;
 		const storedRecords = new Map(rows.map((row) => [row.id, row]));
 		const plan = planWrites(rows, { state, storedRecords, now });
-		await applyPushes(client, [{ userId, writeId: randomUUID(), state, plan }]);
+		await applyLockedPush(client, { userId, writeId: randomUUID(), state, plan });
 		await setPhotoExpiry(client, userId, plan.purgedPhotoIds, now);
 		return rows.length;
 	});

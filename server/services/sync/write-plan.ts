@@ -11,7 +11,6 @@ export const RECORD_OVERHEAD_BYTES = 200;
 const UUID_BYTES = 16;
 /** A delete adds a tombstone, and must succeed in a full account. */
 const DELETE_QUOTA_MARGIN_BYTES = 16 * 1024 * 1024;
-const LONE_SURROGATE_PATTERN = /\p{Surrogate}/u;
 
 export interface StoredRecordInfo {
 	readonly updatedAt: number;
@@ -55,7 +54,7 @@ function findTextError(
 	if (byteCount > maxBytes) {
 		return { code: 'too_large', message: `${field} exceeds ${maxBytes} bytes`, field };
 	}
-	if (text.includes('\0') || LONE_SURROGATE_PATTERN.test(text)) {
+	if (text.includes('\0') || !text.isWellFormed()) {
 		return {
 			code: 'invalid_request',
 			message: `${field} has a NUL or a lone surrogate`,
@@ -121,6 +120,10 @@ export function planWrites(
 		}
 	}
 	return plan;
+}
+
+export function hasPhotoChanges(plan: WritePlan): boolean {
+	return plan.releasedPhotoIds.length > 0 || plan.purgedPhotoIds.length > 0;
 }
 
 export function isDeletion(write: RecordWrite): boolean {

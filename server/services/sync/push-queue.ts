@@ -1,0 +1,27 @@
+import type { SyncState } from '../account/users';
+
+/**
+ * Runs an account's pushes in this process in turn, and gives each the state that the previous one
+ * left. They would otherwise miss each other's writes, and then hold connections while they wait
+ * for the account's lock.
+ */
+export class PushQueue {
+	private readonly finalStates = new Map<string, Promise<SyncState | undefined>>();
+
+	enqueuePush<Result extends { readonly nextState: SyncState }>(
+		userId: string,
+		runPush: (previousState: SyncState | undefined) => Promise<Result>,
+	): Promise<Result> {
+		const result = this.finalStates.get(userId)?.then(runPush) ?? runPush(undefined);
+		const finalState = result
+			.then(
+				({ nextState }) => nextState,
+				() => undefined,
+			)
+			.finally(() => {
+				if (this.finalStates.get(userId) === finalState) this.finalStates.delete(userId);
+			});
+		this.finalStates.set(userId, finalState);
+		return result;
+	}
+}
