@@ -1,3 +1,4 @@
+import { encodeState } from '@/db/state-codec';
 import { createEntryState } from '@/services/entry/entry-store';
 import { encodeRecord } from '@/services/sync/payload';
 
@@ -20,7 +21,7 @@ export async function seedTestAccount(context: ServerContext): Promise<void> {
 	const time = context.getTime();
 	const records = await Promise.all(
 		createDemoEntries(time).map((entry) => {
-			const json = JSON.stringify(createEntryState(entry, { writerId: 'seed', time }));
+			const json = encodeState(createEntryState(entry, { writerId: 'seed', time }));
 			return encodeRecord(null, { id: entry.id, baseUpdatedAt: null, json });
 		}),
 	);

@@ -6,6 +6,7 @@ import m0001 from './0001_search_and_totals.sql';
 import m0002 from './0002_location_index.sql';
 import m0003 from './0003_photo_states.sql';
 import m0004 from './0004_looking_back.sql';
+import m0005 from './0005_record_states.sql';
 
   export default {
     journal,
@@ -14,7 +15,8 @@ import m0004 from './0004_looking_back.sql';
 m0001,
 m0002,
 m0003,
-m0004
+m0004,
+m0005
     }
   }
   

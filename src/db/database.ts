@@ -15,7 +15,7 @@ const PRAGMAS = [
 
 /** Collects statements that commit together once the `write` task has returned. */
 export interface Transaction {
-	add(statement: SqlStatement | QueryBuilder): void;
+	add(...statements: readonly (SqlStatement | QueryBuilder)[]): void;
 	onCommit(callback: () => void): void;
 	/**
 	 * Commits without waiting for the disk. A power cut can then undo the whole transaction, so use
@@ -71,10 +71,10 @@ export async function openDatabase(
 				const callbacks: (() => void)[] = [];
 				let syncMode = 'FULL';
 				const result = await task({
-					add: (statement) =>
-						statements.push(
-							'toSQL' in statement ? toStatement(statement.toSQL()) : statement,
-						),
+					add(...queries) {
+						for (const query of queries)
+							statements.push('toSQL' in query ? toStatement(query.toSQL()) : query);
+					},
 					onCommit: (callback) => callbacks.push(callback),
 					skipDiskSync: () => (syncMode = 'NORMAL'),
 				});

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { ZodType } from 'zod';
 
 import type { Transaction } from '@/db/database';
-import { compileInsert } from '@/db/expressions';
+import { compileInsert } from '@/db/insert';
 import { deviceValues } from '@/db/schema/records';
 import { cachePreparedQuery } from '@/db/statements';
 
@@ -15,7 +15,9 @@ export interface DeviceValue<Value> {
 	readonly defaultValue: Value;
 }
 
-const upsertValue = compileInsert(deviceValues, deviceValues.key);
+const upsertValues = compileInsert<typeof deviceValues.$inferSelect>(deviceValues, {
+	conflictTarget: deviceValues.key,
+});
 const getValueQuery = cachePreparedQuery((orm) =>
 	orm
 		.select()
@@ -46,7 +48,7 @@ export function writeDeviceValue<Value>(
 	{ key }: DeviceValue<Value>,
 	value: NoInfer<Value>,
 ): void {
-	transaction.add(upsertValue({ key, value: JSON.stringify(value) }));
+	transaction.add(...upsertValues([{ key, value: JSON.stringify(value) }]));
 	transaction.onCommit(() => journal.events.emit('deviceValueChanged', { key }));
 }
 

@@ -26,6 +26,16 @@ export interface RecordState {
 	readonly fields: Readonly<Record<string, FieldVersion>>;
 }
 
+/** Fields that have the same version, because one edit set them. */
+export interface FieldGroup extends Version {
+	readonly values: Readonly<Record<string, unknown>>;
+}
+
+/** A state as it is stored and synced. Each field is either in `fields` or in one group. */
+export interface PackedState extends RecordState {
+	readonly fieldGroups?: readonly FieldGroup[];
+}
+
 /** Who makes a change, and the device time of it. */
 export interface Author {
 	readonly writerId: string;

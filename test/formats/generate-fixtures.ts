@@ -4,7 +4,7 @@ import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-import { records } from '@/db/schema/records';
+import { encodeState } from '@/db/state-codec';
 import { fetchAccountKey } from '@/services/encryption/key-registration';
 import { proposeNewKey, turnOnEncryption } from '@/services/encryption/key-setup';
 import { loadEncryption } from '@/services/encryption/stored-key';
@@ -12,6 +12,7 @@ import { loadEntry } from '@/services/entry/entry-store';
 import { setOriginalUploads } from '@/services/photo/photo-settings';
 import { uploadDuePhotos } from '@/services/photo/uploader';
 import { publishEntry } from '@/services/publishing/publish-entry';
+import { selectRecords } from '@/services/record/record-store';
 import { encodeRecord } from '@/services/sync/payload';
 import type { Entry } from '@/types/entry';
 
@@ -63,9 +64,9 @@ async function createSyncedAccount(server: TestServer, email: string, isEncrypte
 /** The key, the records and the photo files as the device sends them. */
 async function readPayloads({ api, keyContext, library }: FixtureDevice, { photos }: Entry) {
 	const { cipher } = await loadEncryption(keyContext);
-	const rows = await library.journal.database.orm.select().from(records);
+	const rows = await selectRecords(library.journal.database.orm);
 	const encoding = rows.map(({ id, state }) =>
-		encodeRecord(cipher, { id, baseUpdatedAt: null, json: JSON.stringify(state) }),
+		encodeRecord(cipher, { id, baseUpdatedAt: null, json: encodeState(state) }),
 	);
 	const downloads = photos.map(async ({ id }) => {
 		const { bytes } = await api.requestBytes({ method: 'GET', path: `/photos/${id}/original` });

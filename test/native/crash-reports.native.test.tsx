@@ -75,7 +75,7 @@ it('sends the error class and code positions, and nothing private', async () => 
 
 	await pressControl('Restart');
 	await waitFor(() => expect(reloadAppAsync).toHaveBeenCalled());
-	expect(String(await database.orm.values('select * from records'))).toContain(ENTRY_TEXT);
+	expect(String(await database.orm.values('select * from record_states'))).toContain(ENTRY_TEXT);
 });
 
 it('carries on when Sentry is unreachable', async () => {

@@ -158,7 +158,7 @@ export class SimulatedDevice {
 
 	/** Every text that the database holds, the revision history included. */
 	dumpTexts(): string {
-		const sql = 'select state from records union all select text from entry_revisions';
+		const sql = 'select state from record_states union all select text from entry_revisions';
 		return this.connection.sqlite.prepare(sql).pluck().all().join();
 	}
 }

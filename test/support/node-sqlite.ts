@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 
+import { PHONE_PAGE_BYTES } from '@/platform/sqlite/page-size';
 import { createStatementCache } from '@/platform/sqlite/statement-cache';
 import type { SqlConnection, SqlStatement } from '@/platform/sqlite/types';
 
@@ -18,6 +19,7 @@ export function openNodeConnection(
 	source: string | Buffer = ':memory:',
 ): SqlConnection & { readonly sqlite: Sqlite.Database } {
 	const sqlite = new Sqlite(source);
+	sqlite.pragma(`page_size = ${PHONE_PAGE_BYTES}`);
 	sqlite.pragma('journal_mode = WAL');
 	const getStatement = createStatementCache(
 		(sql) => sqlite.prepare<unknown[], unknown[]>(sql),

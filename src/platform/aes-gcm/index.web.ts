@@ -1,6 +1,18 @@
-import { type AesGcm, NONCE_BYTE_COUNT } from './types';
+import { type AesGcm, type Bytes, NONCE_BYTE_COUNT } from './types';
 
 const name = 'AES-GCM';
+/** One call of `getRandomValues` costs a quarter as much as encrypting an entry. */
+const NONCES_PER_CALL = 256;
+
+function* generateNonces(): Generator<Bytes, never> {
+	for (;;) {
+		const bytes = aesGcm.generateBytes(NONCES_PER_CALL * NONCE_BYTE_COUNT);
+		for (let offset = 0; offset < bytes.length; offset += NONCE_BYTE_COUNT)
+			yield bytes.subarray(offset, offset + NONCE_BYTE_COUNT);
+	}
+}
+
+const nonces = generateNonces();
 
 export const aesGcm: AesGcm = {
 	generateBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
@@ -11,7 +23,7 @@ export const aesGcm: AesGcm = {
 		]);
 		return {
 			async encrypt(plaintext, additionalData) {
-				const iv = aesGcm.generateBytes(NONCE_BYTE_COUNT);
+				const iv = nonces.next().value;
 				const ciphertext = await crypto.subtle.encrypt(
 					{ name, iv, additionalData },
 					key,

@@ -6,6 +6,7 @@ import pLimit from 'p-limit';
 import { UserError } from '@/errors/user-error';
 
 import { secretStore } from '../secret-store';
+import { PHONE_PAGE_BYTES } from './page-size';
 import type { SqlConnection, SqliteDriver, SqlStatement } from './types';
 
 const DATABASE_NAME = 'journal.db';
@@ -19,7 +20,10 @@ async function unlockDatabase(database: SQLiteDatabase): Promise<void> {
 	const storedKey = await secretStore.getSecret(KEY_NAME);
 	const key = storedKey ?? bytesToHex(getRandomValues(new Uint8Array(32)));
 	try {
-		await database.execAsync(`PRAGMA key = "x'${key}'"; SELECT count(*) FROM sqlite_schema;`);
+		await database.execAsync(`
+			PRAGMA key = "x'${key}'";
+			PRAGMA cipher_page_size = ${PHONE_PAGE_BYTES};
+			SELECT count(*) FROM sqlite_schema;`);
 	} catch (cause) {
 		if (storedKey) throw cause;
 		throw new UserError(

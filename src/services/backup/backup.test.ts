@@ -32,6 +32,7 @@ import { removeUnusedPhotos } from '../photo/cleanup';
 import { readBestPhoto } from '../photo/read-photo';
 import { storePhoto } from '../photo/store-photo';
 import { saveRecord } from '../record/record-type';
+import { selectRecords } from '../record/record-store';
 import { listReminders, saveReminder } from '../reminder/reminders';
 import { writeMarkdownArchive } from './write-markdown-archive';
 
@@ -81,7 +82,9 @@ async function readWholeJournal(library) {
 	);
 	return {
 		entries,
-		records: await orm.select().from(records).orderBy(records.id),
+		records: (await selectRecords(orm).orderBy(records.id)).map(
+			({ revision, ...record }) => record,
+		),
 		revisions: revisions.map(({ id, ...revision }) => revision),
 		reminders: await listReminders(library.journal),
 		photos: photos.map(({ bytes }) => Buffer.from(bytes).toString('hex')),

@@ -14,7 +14,7 @@ import {
 } from 'drizzle-orm';
 
 import { daySummaries, entries } from '@/db/schema/entries';
-import { records } from '@/db/schema/records';
+import { IS_STATE_OF_RECORD, records, recordStates } from '@/db/schema/records';
 import { entryTags } from '@/db/schema/search';
 import type { EntryFilter, EntryListItem } from '@/types/entry';
 
@@ -62,12 +62,13 @@ export async function selectListItems(
 	limit: number,
 ): Promise<EntryListItem[]> {
 	const rows = await journal.database.orm
-		.select({ ...LIST_COLUMNS, state: records.state })
+		.select({ ...LIST_COLUMNS, state: recordStates.state })
 		.from(entries)
 		.leftJoin(
 			records,
 			eq(records.id, sql`iif(${isNull(entries.preview)}, ${entries.id}, null)`),
 		)
+		.leftJoin(recordStates, IS_STATE_OF_RECORD)
 		.where(condition)
 		.orderBy(...order)
 		.limit(limit);

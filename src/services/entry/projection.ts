@@ -1,7 +1,10 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { partition } from 'es-toolkit/array/partition';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Transaction } from '@/db/database';
-import { compileInsert, isAnyOf } from '@/db/expressions';
+import { isAnyOf } from '@/db/expressions';
+import { compileInsert } from '@/db/insert';
 import { entries, photos } from '@/db/schema/entries';
 import { cachePreparedQuery, compileStatement, sqlBuilder } from '@/db/statements';
 import type { EntryContent } from '@/types/entry';
@@ -9,16 +12,42 @@ import type { RecordState } from '@/types/record';
 import { visitInSlices } from '@/utils/time-slice';
 
 import type { Journal } from '../journal';
-import { isDraft, isPurged } from '../record/record-state';
+import { isDeleted, isDraft, isPurged } from '../record/record-state';
 import { removeFromIndex } from '../search/indexer';
-import { readEntryContent } from './read-entry';
+import { readEntryContent, readTextContent } from './read-entry';
 import { allocateSortKeys } from './sort-key';
 
-const insertEntry = compileInsert(entries);
-const insertPhoto = compileInsert(photos);
+interface EntryChange {
+	readonly id: string;
+	readonly previous: { readonly state: RecordState } | undefined;
+	readonly state: RecordState;
+}
+
+interface PlacedEntry {
+	readonly id: string;
+	readonly sortKey: number;
+	readonly content: EntryContent;
+}
+
+const insertEntries = compileInsert<typeof entries.$inferSelect>(entries);
+const insertPhotos = compileInsert<typeof photos.$inferSelect>(photos);
 const isChanged = isAnyOf(entries.id, sql.placeholder('ids'));
 const deleteEntries = compileStatement<{ ids: string }>(
 	sqlBuilder.delete(entries).where(isChanged),
+);
+const updateTextColumns = compileStatement<{
+	id: string;
+	updatedAt: number | null;
+	hasConflict: number;
+}>(
+	sqlBuilder
+		.update(entries)
+		.set({
+			updatedAt: sql`coalesce(${sql.placeholder('updatedAt')}, ${entries.createdAt})`,
+			hasConflict: sql`${sql.placeholder('hasConflict')}`,
+			preview: null,
+		})
+		.where(eq(entries.id, sql.placeholder('id'))),
 );
 const getPositionsQuery = cachePreparedQuery((orm) =>
 	orm
@@ -33,48 +62,47 @@ const getPositionsQuery = cachePreparedQuery((orm) =>
 		.prepare(),
 );
 
-function insertRows(
-	transaction: Transaction,
-	id: string,
-	sortKey: number,
-	content: EntryContent,
-): void {
-	transaction.add(
-		insertEntry({
-			sortKey,
-			id,
-			createdAt: content.createdAt,
-			timeZone: content.timeZone,
-			localDay: content.localDay,
-			updatedAt: content.updatedAt,
-			starred: content.starred,
-			deleted: content.deleted,
-			deletedAt: content.deletedAt,
-			hasConflict: content.hasConflict,
-			source: content.source,
-			photoCount: content.photos.length,
-			coverPhotoId: content.photos[0]?.id ?? null,
-			preview: null,
-			wordCount: 0,
-			tags: [],
-			...content.context,
-		}),
-	);
-	for (const [position, photo] of content.photos.entries()) {
-		transaction.add(insertPhoto({ ...photo, entryId: id, sortKey, position }));
-	}
+function toEntryRow({ id, sortKey, content }: PlacedEntry): typeof entries.$inferSelect {
+	return {
+		sortKey,
+		id,
+		createdAt: content.createdAt,
+		timeZone: content.timeZone,
+		localDay: content.localDay,
+		updatedAt: content.updatedAt,
+		starred: content.starred,
+		deleted: content.deleted,
+		deletedAt: content.deletedAt,
+		hasConflict: content.hasConflict,
+		source: content.source,
+		photoCount: content.photos.length,
+		coverPhotoId: content.photos[0]?.id ?? null,
+		preview: null,
+		wordCount: 0,
+		tags: [],
+		...content.context,
+	};
 }
 
-/**
- * Replaces the rows of `entries` and `photos` for the changed records. No Markdown is parsed here:
- * the null `preview` queues each row for the indexer.
- */
-export async function projectEntries(
+function toPhotoRows({ id, sortKey, content }: PlacedEntry): (typeof photos.$inferSelect)[] {
+	return content.photos.map((photo, position) => ({ ...photo, entryId: id, sortKey, position }));
+}
+
+function isListed(state: RecordState): boolean {
+	return !isDraft(state) && !isDeleted(state);
+}
+
+/** True if the entry was and is on the Timeline, and only its text and `updatedAt` changed. */
+function isTextEdit({ previous, state }: EntryChange): boolean {
+	if (!previous || !isListed(previous.state) || !isListed(state)) return false;
+	return isEqual({ ...previous.state.fields, updatedAt: state.fields.updatedAt }, state.fields);
+}
+
+async function replaceRows(
 	journal: Journal,
 	transaction: Transaction,
-	changes: readonly { readonly id: string; readonly state: RecordState }[],
+	changes: readonly EntryChange[],
 ): Promise<void> {
-	if (changes.length === 0) return;
 	const ids = JSON.stringify(changes.map(({ id }) => id));
 	const previousRows = await getPositionsQuery(journal.database.orm).all({ ids });
 	const contents = new Map<string, EntryContent>();
@@ -83,13 +111,14 @@ export async function projectEntries(
 	});
 
 	if (previousRows.length > 0) transaction.add(deleteEntries({ ids }));
+	const placedEntries: PlacedEntry[] = [];
 	const staleKeys: number[] = [];
 	for (const { id, sortKey, createdAt, localDay } of previousRows) {
 		const content = contents.get(id);
 		const isKeyValid = content?.createdAt === createdAt && content.localDay === localDay;
 		if (!isKeyValid || content.deleted) staleKeys.push(sortKey);
 		if (!isKeyValid) continue;
-		insertRows(transaction, id, sortKey, content);
+		placedEntries.push({ id, sortKey, content });
 		contents.delete(id);
 	}
 
@@ -99,8 +128,28 @@ export async function projectEntries(
 		createdAt: content.createdAt,
 		localDay: content.localDay,
 	}));
-	await visitInSlices(await allocateSortKeys(journal, positions), ([{ id, content }, sortKey]) =>
-		insertRows(transaction, id, sortKey, content),
+	for (const [{ id, content }, sortKey] of await allocateSortKeys(journal, positions))
+		placedEntries.push({ id, sortKey, content });
+	transaction.add(
+		...insertEntries(placedEntries.map(toEntryRow)),
+		...insertPhotos(placedEntries.flatMap(toPhotoRows)),
 	);
 	removeFromIndex(transaction, staleKeys);
+}
+
+/**
+ * Brings the rows of `entries` and `photos` up to date with the changed records. No Markdown is
+ * parsed here: the null `preview` queues each row for the indexer.
+ */
+export async function projectEntries(
+	journal: Journal,
+	transaction: Transaction,
+	changes: readonly EntryChange[],
+): Promise<void> {
+	const [textEdits, otherChanges] = partition(changes, isTextEdit);
+	for (const { id, state } of textEdits) {
+		const { updatedAt, hasConflict } = readTextContent(state);
+		transaction.add(updateTextColumns({ id, updatedAt, hasConflict: Number(hasConflict) }));
+	}
+	if (otherChanges.length > 0) await replaceRows(journal, transaction, otherChanges);
 }

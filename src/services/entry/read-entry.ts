@@ -16,20 +16,6 @@ import {
 
 const PREVIEW_LENGTH = 240;
 
-const EMPTY_CONTEXT: EntryContext = {
-	lat: null,
-	lng: null,
-	placeName: null,
-	placeId: null,
-	tempC: null,
-	weatherCode: null,
-	weatherSource: null,
-	steps: null,
-	activity: null,
-	musicTitle: null,
-	musicArtist: null,
-};
-
 export interface EntryDigest {
 	readonly plainText: string;
 	readonly preview: string;
@@ -58,19 +44,47 @@ function readManualTags({ fields }: RecordState): string[] {
 		.sort();
 }
 
+/** The part of an entry that typing changes. */
+export function readTextContent(state: RecordState) {
+	const allTexts = state.texts.map(({ text }) => text);
+	// A set would hash every character of the usual single text.
+	const texts = allTexts.filter((text, index) => allTexts.indexOf(text) === index);
+	const updatedAt = readField(state.fields.updatedAt, FIELD_SCHEMAS.updatedAt);
+	return { texts, hasConflict: texts.length > 1, updatedAt };
+}
+
+function readContext({ fields }: RecordState): EntryContext {
+	const coordinates = readField(fields.coordinates, FIELD_SCHEMAS.coordinates);
+	const place = readField(fields.place, FIELD_SCHEMAS.place);
+	const weather = readField(fields.weather, FIELD_SCHEMAS.weather);
+	const music = readField(fields.music, FIELD_SCHEMAS.music);
+	return {
+		lat: coordinates?.lat ?? null,
+		lng: coordinates?.lng ?? null,
+		placeName: place?.placeName ?? null,
+		placeId: place?.placeId ?? null,
+		tempC: weather?.tempC ?? null,
+		weatherCode: weather?.weatherCode ?? null,
+		weatherSource: weather?.weatherSource ?? null,
+		steps: readField(fields.steps, FIELD_SCHEMAS.steps),
+		activity: readField(fields.activity, FIELD_SCHEMAS.activity),
+		musicTitle: music?.musicTitle ?? null,
+		musicArtist: music?.musicArtist ?? null,
+	};
+}
+
 export function readEntryContent(state: RecordState): EntryContent {
 	const { fields } = state;
-	const updatedAt = readField(fields.updatedAt, FIELD_SCHEMAS.updatedAt);
+	const { texts, hasConflict, updatedAt } = readTextContent(state);
 	const { createdAt, timeZone } = readField(fields.date, FIELD_SCHEMAS.date) ?? {
 		createdAt: 0,
 		timeZone: 'UTC',
 	};
-	const texts = [...new Set(state.texts.map(({ text }) => text))];
 	const deleted = isDeleted(state);
 	return {
 		text: texts[0] ?? '',
 		texts,
-		hasConflict: texts.length > 1,
+		hasConflict,
 		createdAt,
 		timeZone,
 		localDay: toLocalDay(createdAt, timeZone),
@@ -81,15 +95,7 @@ export function readEntryContent(state: RecordState): EntryContent {
 		deletedAt: deleted ? readField(fields.deletedAt, FIELD_SCHEMAS.deletedAt) : null,
 		source: readField(fields.source, FIELD_SCHEMAS.source) ?? 'phone',
 		photos: readPhotos(state),
-		context: {
-			...EMPTY_CONTEXT,
-			...readField(fields.coordinates, FIELD_SCHEMAS.coordinates),
-			...readField(fields.place, FIELD_SCHEMAS.place),
-			...readField(fields.weather, FIELD_SCHEMAS.weather),
-			...readField(fields.music, FIELD_SCHEMAS.music),
-			steps: readField(fields.steps, FIELD_SCHEMAS.steps),
-			activity: readField(fields.activity, FIELD_SCHEMAS.activity),
-		},
+		context: readContext(state),
 	};
 }
 

@@ -112,7 +112,7 @@ it('keeps no text, draft or link of an entry that is deleted for good', async ()
 	await releaseDeletedEntries(journal);
 	await sendPageRemovals(journal, api);
 	const rows = await journal.database.orm.values(
-		'select state from records union all select value from device_values',
+		'select state from record_states union all select value from device_values',
 	);
 	expect(JSON.stringify(rows)).toContain('social-post');
 	expect(JSON.stringify(rows)).not.toMatch(new RegExp(`${TEXT}|mastodon.test|${page.slug}`));

@@ -32,6 +32,11 @@ export function isDeleted(state: RecordState): boolean {
 	);
 }
 
+/** True also after a restore from Trash or a revival. */
+export function wasEverDeleted(state: RecordState): boolean {
+	return Object.keys(state.deletedVector).length > 0;
+}
+
 export function isPurged(state: RecordState): boolean {
 	return state.texts.length === 0 && isDeleted(state);
 }

@@ -1,8 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
+import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { Transaction } from '@/db/database';
-import { compileInsert, isAnyOf } from '@/db/expressions';
-import { records } from '@/db/schema/records';
+import { isAnyOf } from '@/db/expressions';
+import { compileInsert } from '@/db/insert';
+import { IS_STATE_OF_RECORD, records, recordStates } from '@/db/schema/records';
+import { encodeState } from '@/db/state-codec';
 import { cachePreparedQuery } from '@/db/statements';
 import type { Author, RecordState } from '@/types/record';
 import { visitInSlices } from '@/utils/time-slice';
@@ -11,16 +14,18 @@ import { ENTRY_KIND } from '../entry/entry-fields';
 import { projectEntries } from '../entry/projection';
 import { writeRevisions } from '../entry/revisions';
 import type { ChangeOrigin, Journal } from '../journal';
-import { isDraft } from './record-state';
+import { isDraft, wasEverDeleted } from './record-state';
 
-export type StoredRecord = typeof records.$inferSelect;
+export type StoredRecord = Awaited<ReturnType<typeof selectRecords>>[number];
+
+type RecordRow = Omit<typeof records.$inferSelect, 'key'> & { readonly stateJson: string };
 
 export interface RecordChange {
 	readonly id: string;
 	/** The row as loaded in the same `write` task. */
 	readonly previous: StoredRecord | undefined;
 	readonly state: RecordState;
-	/** `state` as JSON, if the caller already has it. */
+	/** `state` encoded, if the caller already has it. */
 	readonly stateJson?: string;
 	/** Set by a pull. Any other change keeps the base and marks the record pending. */
 	readonly syncStatus?: Pick<StoredRecord, 'baseUpdatedAt' | 'isPending'>;
@@ -29,12 +34,36 @@ export interface RecordChange {
 /** Returns the next state; returning `state` itself writes nothing. */
 export type RecordUpdate = (state: RecordState, author: Author) => RecordState;
 
-const upsertRecord = compileInsert(records, records.id, 'state');
+const upsertRecords = compileInsert<RecordRow>(records, {
+	conflictTarget: records.id,
+	values: { key: sql`null` },
+});
+const upsertStates = compileInsert<RecordRow>(recordStates, {
+	conflictTarget: recordStates.recordKey,
+	values: {
+		recordKey: sql`(select key from records where id = ${sql.placeholder('id')})`,
+		state: sql`${sql.placeholder('stateJson')}`,
+	},
+});
+
+export function selectRecords(orm: SqliteRemoteDatabase) {
+	const { id, kind, revision, baseUpdatedAt, isPending, isDraft } = records;
+	return orm
+		.select({
+			id,
+			kind,
+			revision,
+			baseUpdatedAt,
+			isPending,
+			isDraft,
+			state: recordStates.state,
+		})
+		.from(records)
+		.innerJoin(recordStates, IS_STATE_OF_RECORD);
+}
 
 const getRecordsQuery = cachePreparedQuery((orm) =>
-	orm
-		.select()
-		.from(records)
+	selectRecords(orm)
 		.where(isAnyOf(records.id, sql.placeholder('ids')))
 		.prepare(),
 );
@@ -66,19 +95,20 @@ export async function writeRecords(
 	origin: ChangeOrigin = 'local',
 ): Promise<void> {
 	if (changes.length === 0) return;
+	const rows: RecordRow[] = [];
 	await visitInSlices(changes, ({ id, previous, state, stateJson, syncStatus }) => {
-		transaction.add(
-			upsertRecord({
-				id,
-				kind: state.kind,
-				state: stateJson ?? JSON.stringify(state),
-				isDraft: isDraft(state),
-				baseUpdatedAt: previous?.baseUpdatedAt ?? null,
-				isPending: !isDraft(state),
-				...syncStatus,
-			}),
-		);
+		rows.push({
+			id,
+			kind: state.kind,
+			revision: (previous?.revision ?? 0) + 1,
+			baseUpdatedAt: (syncStatus ?? previous)?.baseUpdatedAt ?? null,
+			isPending: syncStatus?.isPending ?? !isDraft(state),
+			isDraft: isDraft(state),
+			wasDeleted: wasEverDeleted(state),
+			stateJson: stateJson ?? encodeState(state),
+		});
 	});
+	transaction.add(...upsertRecords(rows), ...upsertStates(rows));
 	const entryChanges = changes.filter(({ state }) => state.kind === ENTRY_KIND);
 	for (const { id, previous, state } of entryChanges) {
 		if (previous)

@@ -12,7 +12,7 @@ import {
 	setFields,
 	toTombstone,
 } from './record-state';
-import { getAuthor, loadRecord, updateRecords, writeRecords } from './record-store';
+import { getAuthor, loadRecord, selectRecords, updateRecords, writeRecords } from './record-store';
 
 /** A kind of record other than entries. Its records sync and are backed up with no further code. */
 export interface RecordType<Values extends Record<string, unknown>> {
@@ -43,10 +43,7 @@ export async function listRecords<Values extends Record<string, unknown>>(
 	journal: Journal,
 	type: RecordType<Values>,
 ): Promise<(Values & { readonly id: string })[]> {
-	const rows = await journal.database.orm
-		.select()
-		.from(records)
-		.where(eq(records.kind, type.kind));
+	const rows = await selectRecords(journal.database.orm).where(eq(records.kind, type.kind));
 	return rows.flatMap(({ id, state }) => {
 		const values = readValues(type, state);
 		return values ? [{ ...values, id }] : [];

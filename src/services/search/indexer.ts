@@ -3,9 +3,10 @@ import { debounce } from 'es-toolkit/function/debounce';
 import { noop } from 'es-toolkit/function/noop';
 
 import type { Transaction } from '@/db/database';
-import { compileInsert, isAnyOf } from '@/db/expressions';
+import { isAnyOf } from '@/db/expressions';
+import { compileInsert } from '@/db/insert';
 import { entries } from '@/db/schema/entries';
-import { records } from '@/db/schema/records';
+import { IS_STATE_OF_RECORD, records, recordStates } from '@/db/schema/records';
 import { entryPlainTexts, entryTags } from '@/db/schema/search';
 import { compileStatement, sqlBuilder } from '@/db/statements';
 import { entrySearch } from '@/db/virtual-tables';
@@ -23,9 +24,11 @@ const MAX_BATCH_SIZE = 1024;
 const BATCH_DURATION_MS = 250;
 const IDLE_DELAY_MS = 3000;
 
-const insertPlainText = compileInsert(entryPlainTexts);
-const insertTag = compileInsert(entryTags);
-const insertTokens = compileInsert(entrySearch);
+const insertPlainTexts = compileInsert<typeof entryPlainTexts.$inferSelect>(entryPlainTexts);
+const insertTags = compileInsert<typeof entryTags.$inferSelect>(entryTags);
+/** One statement, in rowid order: FTS5 writes a segment for each statement and each step back. */
+const INSERT_TOKENS_SQL = `
+	insert into entry_search (rowid, tokens) select cast(key as integer), value from json_each(?)`;
 const updateDigest = compileStatement<{
 	sortKey: number;
 	preview: string;
@@ -81,11 +84,12 @@ async function indexBatch(
 	const rows = await journal.database.orm
 		.select({
 			sortKey: entries.sortKey,
-			state: records.state,
+			state: recordStates.state,
 			indexedKey: entryPlainTexts.sortKey,
 		})
 		.from(entries)
 		.innerJoin(records, eq(records.id, entries.id))
+		.innerJoin(recordStates, IS_STATE_OF_RECORD)
 		.leftJoin(entryPlainTexts, eq(entryPlainTexts.sortKey, entries.sortKey))
 		.where(and(isNull(entries.preview), not(entries.deleted)))
 		.orderBy(entries.sortKey)
@@ -103,16 +107,21 @@ async function indexBatch(
 		transaction,
 		rows.slice(0, documents.length).flatMap(({ indexedKey }) => indexedKey ?? []),
 	);
-	for (const { sortKey, text, preview, tags, wordCount } of documents) {
+	for (const { sortKey, preview, tags, wordCount } of documents) {
 		transaction.add(
 			updateDigest({ sortKey, preview, wordCount, tagsJson: JSON.stringify(tags) }),
 		);
-		transaction.add(insertPlainText({ sortKey, text }));
-		for (const tag of tags) transaction.add(insertTag({ tag, sortKey }));
 	}
-	// Last and in rowid order: otherwise FTS5 flushes a segment for each row.
-	for (const document of documents)
-		transaction.add(insertTokens({ rowid: document.sortKey, tokens: document.tokens }));
+	const tokensByKey = Object.fromEntries(
+		documents.map(({ sortKey, tokens }) => [sortKey, tokens]),
+	);
+	transaction.add(
+		...insertPlainTexts(documents),
+		...insertTags(
+			documents.flatMap(({ sortKey, tags }) => tags.map((tag) => ({ tag, sortKey }))),
+		),
+		{ sql: INSERT_TOKENS_SQL, params: [JSON.stringify(tokensByKey)] },
+	);
 	return documents.length;
 }
 

@@ -14,18 +14,11 @@ import type { DecodedPage } from './decode-page';
 import { loadCheckpoint, type SyncSession } from './sync-session';
 import { SYNC_CHECKPOINT, type UnreadableReason } from './sync-values';
 
-const isRecord = eq(records.id, sql.placeholder('id'));
-
 /** The stored state descends from the pushed one, so no merge is needed. */
-const confirmPush = compileStatement<{ id: string; updatedAt: number; sentJson: string }>(
-	sqlBuilder
-		.update(records)
-		.set({
-			baseUpdatedAt: sql`${sql.placeholder('updatedAt')}`,
-			isPending: sql`${records.state} != ${sql.placeholder('sentJson')}`,
-		})
-		.where(isRecord),
-);
+const CONFIRM_PUSHES_SQL = `
+	update records
+	set base_updated_at = value ->> 'updatedAt', is_pending = revision != value ->> 'sentRevision'
+	from json_each(?) where records.id = value ->> 'id'`;
 
 export const updateSyncStatus = compileStatement<{
 	id: string;
@@ -38,7 +31,7 @@ export const updateSyncStatus = compileStatement<{
 			baseUpdatedAt: sql`${sql.placeholder('updatedAt')}`,
 			isPending: sql`${sql.placeholder('isPending')}`,
 		})
-		.where(isRecord),
+		.where(eq(records.id, sql.placeholder('id'))),
 );
 
 /** Merges the page that follows the cursor `since`, and stores its cursor, in one transaction. */
@@ -51,19 +44,20 @@ export function applyPage(
 	return journal.database.write(async (transaction) => {
 		// The cursor commits with the page, so a page lost to a power cut is pulled again.
 		transaction.skipDiskSync();
-		const checkpoint = await loadCheckpoint(session);
+		const ids = decodedRows.map(({ row }) => row.id);
+		const [checkpoint, storedRecords] = await Promise.all([
+			loadCheckpoint(session),
+			loadRecords(journal, ids),
+		]);
 		if (checkpoint.cursor !== since) throw new RequestError('cancelled');
 		const unreadableRows = new Map(Object.entries(checkpoint.unreadableRows));
 		for (const row of page.rows) {
 			unreadableRows.delete(row.id);
 			session.rejections.delete(row.id);
 		}
-		for (const confirmation of confirmations) transaction.add(confirmPush(confirmation));
+		if (confirmations.length > 0)
+			transaction.add({ sql: CONFIRM_PUSHES_SQL, params: [JSON.stringify(confirmations)] });
 
-		const storedRecords = await loadRecords(
-			journal,
-			decodedRows.map(({ row }) => row.id),
-		);
 		const changes: RecordChange[] = [];
 		const skipRow = ({ id, updatedAt }: RecordRow, reason: UnreadableReason) => {
 			unreadableRows.set(id, { updatedAt, reason });
@@ -83,7 +77,8 @@ export function applyPage(
 			}
 			const state = previous ? mergeRecords(previous.state, remote.state) : remote.state;
 			const needsEncryption = cipher !== null && row.keyId === null;
-			const isPending = needsEncryption || !isEqual(state, remote.state);
+			const isRemoteState = isEqual(state, remote.state);
+			const isPending = needsEncryption || !isRemoteState;
 			if (previous && isEqual(state, previous.state))
 				transaction.add(updateSyncStatus({ id, updatedAt, isPending: Number(isPending) }));
 			else if (needsEncryption && !checkpoint.acceptsPlaintext) skipRow(row, 'plaintext');
@@ -92,7 +87,7 @@ export function applyPage(
 					id,
 					previous,
 					state,
-					stateJson: previous ? undefined : remote.json,
+					stateJson: isRemoteState ? remote.json : undefined,
 					syncStatus: { baseUpdatedAt: updatedAt, isPending },
 				});
 		}

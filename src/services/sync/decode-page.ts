@@ -11,12 +11,13 @@ const DECODE_CHUNK_SIZE = 250;
 export type DecodedPage = Awaited<ReturnType<typeof decodePage>>;
 
 /** Separates the rows that confirm this session's pushes, and decodes the others. */
-export async function decodePage({ cipher, sentStates }: SyncSession, page: PullResponse) {
+export async function decodePage({ cipher, sentRevisions }: SyncSession, page: PullResponse) {
 	const confirmations = [];
 	const otherRows = [];
 	for (const row of page.rows) {
-		const sentJson = row.payload === null && sentStates.get(row.writeId)?.get(row.id);
-		if (sentJson) confirmations.push({ id: row.id, updatedAt: row.updatedAt, sentJson });
+		const { id, updatedAt } = row;
+		const sentRevision = sentRevisions.get(row.writeId)?.get(id);
+		if (sentRevision) confirmations.push({ id, updatedAt, sentRevision });
 		else otherRows.push(row);
 	}
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
+import { encodeState } from '@/db/state-codec';
 import { aesGcm } from '@/platform/aes-gcm/index.web';
 
 import { exportArchive } from '../../../test/support/import';
@@ -64,6 +65,10 @@ const fieldArbitrary = fc.oneof(
 	),
 );
 
+const groupValuesArbitrary = fc
+	.array(fieldArbitrary)
+	.map((fields) => Object.fromEntries(fields.map(([name, field]) => [name, field.value])));
+
 /** States of the right shape that no device would write. */
 const stateJsonArbitrary = fc
 	.record({
@@ -72,6 +77,9 @@ const stateJsonArbitrary = fc
 		deletedVector: vectorArbitrary,
 		texts: fc.array(fc.record({ ...versionShape, text: textArbitrary }), { maxLength: 3 }),
 		fields: fc.array(fieldArbitrary).map(Object.fromEntries),
+		fieldGroups: fc.array(fc.record({ ...versionShape, values: groupValuesArbitrary }), {
+			maxLength: 2,
+		}),
 	})
 	.map((state) => JSON.stringify(state));
 
@@ -89,7 +97,7 @@ async function encodeText(cipher, text) {
 	const id = randomUUID();
 	const entry = { id, text, date: { createdAt: 0, timeZone: 'UTC' } };
 	const state = createEntryState(entry, { writerId: 'a', time: 1 });
-	const record = { id, baseUpdatedAt: null, json: JSON.stringify(state) };
+	const record = { id, baseUpdatedAt: null, json: encodeState(state) };
 	return { state, row: await encodeRecord(cipher, record) };
 }
 

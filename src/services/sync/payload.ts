@@ -1,18 +1,19 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 
+import { decodeState, unpackState } from '@/db/state-codec';
 import type { RecordState } from '@/types/record';
 import type { RecordRow, RecordWrite } from '@common/api/sync';
 
 import type { AccountCipher } from '../encryption/account-cipher';
 import { PHOTO_FIELD_PREFIX } from '../entry/entry-fields';
-import { recordStateSchema } from '../record/record-schema';
+import { packedStateSchema } from '../record/record-schema';
 import { isDeleted, isDraft, isPurged, toTombstone } from '../record/record-state';
 
 const PAYLOAD_FORMAT_VERSION = 1;
 const NEVER_DELETED_PATTERN = /^\{"kind":"\w+","vector":\{[^}]*\},"deletedVector":\{\}/;
 
-export interface PendingRecord {
+export interface OutgoingRecord {
 	readonly id: string;
 	readonly baseUpdatedAt: number | null;
 	/** The `state` column as stored. */
@@ -40,7 +41,7 @@ function listPhotoIds({ fields }: RecordState): string[] {
 function readMetadata(json: string) {
 	if (NEVER_DELETED_PATTERN.test(json) && !json.includes(`"${PHOTO_FIELD_PREFIX}`))
 		return { tombstoneJson: null, isPurged: false, photoIds: [] };
-	const state: RecordState = JSON.parse(json);
+	const state = decodeState(json);
 	return {
 		tombstoneJson:
 			isDeleted(state) && !isPurged(state) ? JSON.stringify(toTombstone(state)) : null,
@@ -51,7 +52,7 @@ function readMetadata(json: string) {
 
 export async function encodeRecord(
 	cipher: AccountCipher | null,
-	{ id, baseUpdatedAt, json }: PendingRecord,
+	{ id, baseUpdatedAt, json }: OutgoingRecord,
 ): Promise<RecordWrite> {
 	const metadata = readMetadata(json);
 	return {
@@ -67,10 +68,6 @@ export async function encodeRecord(
 	};
 }
 
-function isRecordState(value: unknown): value is RecordState {
-	return recordStateSchema.safeParse(value).success;
-}
-
 /** Returns the row's state, or the reason why it cannot be read. */
 export async function decodeRow(
 	cipher: AccountCipher | null,
@@ -83,8 +80,9 @@ export async function decodeRow(
 			cipher && keyId !== null
 				? utf8toString(await cipher.decryptBytes(fromBase64(payload), `record/${id}`))
 				: payload;
-		const state: unknown = JSON.parse(json);
-		return isRecordState(state) && !isDraft(state) ? { state, json } : 'damaged';
+		const packedState: unknown = JSON.parse(json);
+		if (!packedStateSchema.validate(packedState) || isDraft(packedState)) return 'damaged';
+		return { state: unpackState(packedState), json };
 	} catch {
 		return 'damaged';
 	}

@@ -16,8 +16,8 @@ const MIN_OVERLAPPED_ROW_COUNT = 20;
  * the server holds an empty first page until something changes.
  */
 export async function pullChanges(session: SyncSession, holdSeconds = 0): Promise<number> {
-	const { journal, api, cipher, signal, sentStates } = session;
-	const knownWriteIds = [...sentStates.keys()];
+	const { journal, api, cipher, signal, sentRevisions } = session;
+	const knownWriteIds = [...sentRevisions.keys()];
 	const fetchPage = (since: string | null, timeoutSeconds = 0): Promise<PullResponse> =>
 		api.requestJson(
 			{
@@ -64,7 +64,7 @@ export async function pullChanges(session: SyncSession, holdSeconds = 0): Promis
 			});
 	}
 	await storing;
-	for (const writeId of knownWriteIds) sentStates.delete(writeId);
+	for (const writeId of knownWriteIds) sentRevisions.delete(writeId);
 	journal.events.emit('pullFinished');
 	return rowCount;
 }

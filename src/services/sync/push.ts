@@ -3,18 +3,24 @@ import { chunk } from 'es-toolkit/array/chunk';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { isAnyOf } from '@/db/expressions';
-import { records } from '@/db/schema/records';
+import { IS_STATE_OF_RECORD, records, recordStates } from '@/db/schema/records';
 import { cachePreparedQuery } from '@/db/statements';
 import { hasErrorCode, RequestError } from '@/errors/request-error';
 import { pushResponseSchema } from '@common/api/sync';
 
-import { encodeRecord, type PendingRecord } from './payload';
+import { encodeRecord, type OutgoingRecord } from './payload';
 import { loadCheckpoint, type SyncSession } from './sync-session';
 
 /** Characters of state JSON in a request of more than one record. */
 const MAX_REQUEST_LENGTH = 1_500_000;
-/** Bounds the memory of `sentStates` and the `knownWriteIds` of the next pull. */
+/** One batch is encoded while the server parses a second and stores a third. */
+const SENDER_COUNT = 3;
+/** Bounds the memory of `sentRevisions` and the `knownWriteIds` of the next pull. */
 const MAX_UNCONFIRMED_WRITES = 30;
+
+interface PendingRecord extends OutgoingRecord {
+	readonly revision: number;
+}
 
 export interface PushOutcome {
 	readonly acceptedCount: number;
@@ -36,9 +42,11 @@ const getPendingQuery = cachePreparedQuery((orm) =>
 		.select({
 			id: records.id,
 			baseUpdatedAt: records.baseUpdatedAt,
-			json: sql<string>`${records.state}`,
+			revision: records.revision,
+			json: sql<string>`${recordStates.state}`,
 		})
 		.from(records)
+		.innerJoin(recordStates, IS_STATE_OF_RECORD)
 		.where(sql`is_pending and ${isAnyOf(records.id, sql.placeholder('ids'))}`)
 		.prepare(),
 );
@@ -47,10 +55,13 @@ const getPendingQuery = cachePreparedQuery((orm) =>
 function loadBatch(session: SyncSession, ids: readonly string[]) {
 	const { database } = session.journal;
 	return database.write(async () => {
-		const { cursor, unreadableRows } = await loadCheckpoint(session);
-		const rows = await getPendingQuery(database.orm).all({ ids: JSON.stringify(ids) });
+		const [{ cursor, unreadableRows }, rows] = await Promise.all([
+			loadCheckpoint(session),
+			getPendingQuery(database.orm).all({ ids: JSON.stringify(ids) }),
+		]);
 		const batch = rows.filter(
-			({ id, json }) => !unreadableRows[id] && session.rejections.get(id)?.json !== json,
+			({ id, revision }) =>
+				!unreadableRows[id] && session.rejections.get(id)?.revision !== revision,
 		);
 		return { cursor, batch };
 	});
@@ -61,25 +72,25 @@ async function postRecords(
 	cursor: string | null,
 	batch: readonly PendingRecord[],
 ): Promise<PushOutcome> {
-	const { api, cipher, signal, timeoutMs, sentStates, rejections } = session;
+	const { api, cipher, signal, timeoutMs, sentRevisions, rejections } = session;
 	const writes = await Promise.all(batch.map((record) => encodeRecord(cipher, record)));
 	const { writeId, results } = await api.requestJson(
 		{ method: 'POST', path: '/sync', body: { cursor, records: writes }, timeoutMs, signal },
 		pushResponseSchema,
 	);
 	if (results.length !== batch.length) throw new RequestError('invalid_response');
-	if (writeId && sentStates.size < MAX_UNCONFIRMED_WRITES)
-		sentStates.set(writeId, new Map(batch.map(({ id, json }) => [id, json])));
+	if (writeId && sentRevisions.size < MAX_UNCONFIRMED_WRITES)
+		sentRevisions.set(writeId, new Map(batch.map(({ id, revision }) => [id, revision])));
 
 	const outcome = { ...EMPTY_OUTCOME };
-	for (const [index, { id, json }] of batch.entries()) {
+	for (const [index, { id, revision }] of batch.entries()) {
 		const detail = results[index]?.error;
 		const error = detail && new RequestError(detail.code, detail);
 		rejections.delete(id);
 		if (!error) outcome.acceptedCount++;
 		else if (hasErrorCode(error, 'stale_base', 'encryption_required', 'unknown_key'))
 			outcome.outdatedCount++;
-		else rejections.set(id, { json, error });
+		else rejections.set(id, { revision, error });
 	}
 	return outcome;
 }
@@ -102,7 +113,7 @@ async function sendBatch(
 	} catch (error) {
 		if (!(error instanceof RequestError && isCausedByRecord(error))) throw error;
 		if (batch.length === 1) {
-			session.rejections.set(first.id, { json: first.json, error });
+			session.rejections.set(first.id, { revision: first.revision, error });
 			return EMPTY_OUTCOME;
 		}
 	}
@@ -142,7 +153,6 @@ export async function pushChanges(
 		}
 	}
 
-	// Two senders: one encodes its batch while the server stores the other's.
-	await Promise.all([sendBatches(), sendBatches()]).finally(() => queue.splice(0));
+	await Promise.all(queue.slice(0, SENDER_COUNT).map(sendBatches)).finally(() => queue.splice(0));
 	return outcome;
 }

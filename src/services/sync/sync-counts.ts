@@ -2,6 +2,7 @@ import { count, desc, eq, sql } from 'drizzle-orm';
 
 import { entries } from '@/db/schema/entries';
 import { records } from '@/db/schema/records';
+import { cachePreparedQuery } from '@/db/statements';
 import type { EntryListItem } from '@/types/entry';
 
 import { selectListItems } from '../entry/entry-list';
@@ -30,12 +31,18 @@ export async function countPendingRecords({ database }: Journal): Promise<number
 	return row?.recordCount ?? 0;
 }
 
-/** In storage order, so that confirming a push writes each database page once. */
+const getPendingIdsQuery = cachePreparedQuery((orm) =>
+	orm
+		.select({ id: records.id })
+		.from(records)
+		.where(sql`is_pending`)
+		.orderBy(records.key)
+		.prepare(),
+);
+
+/** In storage order, so that a push reads each database page once. */
 export async function listPendingIds({ database }: Journal): Promise<string[]> {
-	const rows = await database.orm.values<[string]>(
-		sql`select id from records indexed by records_pending where is_pending order by rowid`,
-	);
-	return rows.map(([id]) => id);
+	return (await getPendingIdsQuery(database.orm).all()).map(({ id }) => id);
 }
 
 export async function isRecordPending({ database }: Journal, id: string): Promise<boolean> {

@@ -30,20 +30,20 @@ interface SyncOptions {
 
 /** The memory of one run of sync, from its first request to its first failure. */
 export interface SyncSession extends SyncTarget, SyncOptions {
-	/** The state JSON of accepted pushes, by write id and record id, until a pull confirms them. */
-	readonly sentStates: Map<string, ReadonlyMap<string, string>>;
+	/** The revisions of accepted pushes, by write id and record id, until a pull confirms them. */
+	readonly sentRevisions: Map<string, ReadonlyMap<string, number>>;
 	/** Records that the server refused. They are sent again only once their state has changed. */
-	readonly rejections: Map<string, { readonly json: string; readonly error: RequestError }>;
+	readonly rejections: Map<string, { readonly revision: number; readonly error: RequestError }>;
 }
 
 export function createSyncSession(options: SyncTarget & Partial<SyncOptions>): SyncSession {
 	return {
 		signal: new AbortController().signal,
 		timeoutMs: REQUEST_TIMEOUT_MS,
-		pullRowCount: 500,
+		pullRowCount: 1000,
 		pushRecordCount: 400,
 		...options,
-		sentStates: new Map(),
+		sentRevisions: new Map(),
 		rejections: new Map(),
 	};
 }

@@ -80,8 +80,8 @@ it.each([
 ])('changes nothing if a %s fails at its third entry', async (_name, runChange) => {
 	const [initialContents, initialTags] = [await readContents(), await listTags(journal)];
 	connection.sqlite.exec(`
-		create trigger fail_write after update on records
-		when (select count(*) from records where state like '%tour%') = 3
+		create trigger fail_write after update on record_states
+		when (select count(*) from record_states where state like '%tour%') = 3
 		begin select raise(abort, 'disk full'); end`);
 	await expect(runChange()).rejects.toThrow('disk full');
 	expect([await readContents(), await listTags(journal)]).toEqual([initialContents, initialTags]);
