@@ -29,7 +29,7 @@ export function openNodeConnection(
 	function executeStatement({ sql, params }: SqlStatement): unknown[][] {
 		const statement = getStatement(sql);
 		if (statement.reader) return statement.raw().all(params);
-		statement.run(params);
+		statement.run(...params);
 		return [];
 	}
 	const executeAll = sqlite.transaction((statements: readonly SqlStatement[]) =>

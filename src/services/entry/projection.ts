@@ -103,7 +103,7 @@ async function replaceRows(
 	transaction: Transaction,
 	changes: readonly EntryChange[],
 ): Promise<void> {
-	const ids = JSON.stringify(changes.map(({ id }) => id));
+	const ids = JSON.stringify(changes.flatMap(({ id, previous }) => (previous ? id : [])));
 	const previousRows = await getPositionsQuery(journal.database.orm).all({ ids });
 	const contents = new Map<string, EntryContent>();
 	await visitInSlices(changes, ({ id, state }) => {

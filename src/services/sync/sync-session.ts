@@ -40,7 +40,7 @@ export function createSyncSession(options: SyncTarget & Partial<SyncOptions>): S
 	return {
 		signal: new AbortController().signal,
 		timeoutMs: REQUEST_TIMEOUT_MS,
-		pullRowCount: 1000,
+		pullRowCount: 500,
 		pushRecordCount: 400,
 		...options,
 		sentRevisions: new Map(),
