@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 
 import { startFakeApiServer } from '../../../test/fake-api/http-server';
 import { addTestEntry, openTestJournal } from '../../../test/support/journal';
@@ -19,7 +19,7 @@ import { deleteRecord } from '../record/record-type';
 import { createSyncSession } from '../sync/sync-session';
 import { synchronizeRecords } from '../sync/synchronize';
 import { releaseDeletedEntries } from './deleted-entries';
-import { refreshKnownPages, sendPageRemovals } from './known-pages';
+import { refreshKnownPages, sendPageRemovals, unpublishEntry } from './known-pages';
 import { isPageOutdated } from './page-content';
 import { composePostText, countPostCharacters, createPostExcerpt } from './post-text';
 import { publishEntry } from './publish-entry';
@@ -90,6 +90,29 @@ it('still withdraws the link of an entry that was deleted and restored offline',
 	expect(await getDeviceValue(journal, KNOWN_PAGES)).toMatchObject([{ removal: 'delayed' }]);
 	expect((await publishPage()).url).not.toBe(page.url);
 	expect((await fetch(page.url)).status).toBe(404);
+});
+
+it('removes again an unpublished page that a server restore brings back, but not a new page', async () => {
+	const { token, id, page, publishPage, ...publisher } = await createPublishedEntry();
+	const observer = await openDevice(token);
+	await refreshKnownPages(observer.journal, observer.api);
+	await unpublishEntry(publisher.journal, publisher.api, id);
+	const newPage = await publishPage();
+	for (const { journal, api } of [publisher, observer]) {
+		await refreshKnownPages(journal, api);
+		await sendPageRemovals(journal, api);
+		expect((await fetch(newPage.url)).status).toBe(200);
+
+		const restoredApi = {
+			requestJson: async () => ({ publications: [page] }),
+			sendRequest: vi.fn(),
+		};
+		await refreshKnownPages(journal, restoredApi);
+		await sendPageRemovals(journal, restoredApi);
+		expect(restoredApi.sendRequest.mock.calls).toEqual([
+			[{ method: 'DELETE', path: `/entries/${id}/publish` }],
+		]);
+	}
 });
 
 it('refuses to publish while a photo is missing', async () => {

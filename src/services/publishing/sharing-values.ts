@@ -60,6 +60,8 @@ export type PostLimits = MastodonAccount['limits'];
 
 /** The server's list as last seen. It holds no text, and is neither synced nor backed up. */
 export const KNOWN_PAGES = defineDeviceValue('published-pages', z.array(knownPageSchema), []);
+/** Hashes of the slugs of pages that are gone, newest first. A server restore can bring one back. */
+export const WITHDRAWN_PAGES = defineDeviceValue('withdrawn-pages', z.array(z.string()), []);
 /** By entry id. */
 export const POST_DRAFTS = defineDeviceValue(
 	'post-drafts',
