@@ -6,13 +6,10 @@ import { ACCOUNT } from '@/services/account/account-values';
 import { getDeviceValue, setDeviceValue } from '@/services/device-values';
 import { ENTRY_KIND } from '@/services/entry/entry-fields';
 import { type Journal, subscribeToEvent } from '@/services/journal';
+import { eraseMastodonSecrets } from '@/services/mastodon/connection';
 import { releaseDeletedEntries } from '@/services/publishing/deleted-entries';
 import { refreshKnownPages, sendPageRemovals } from '@/services/publishing/known-pages';
-import {
-	KNOWN_PAGES,
-	MASTODON_REQUEST_SECRET_NAME,
-	MASTODON_TOKEN_SECRET_NAME,
-} from '@/services/publishing/sharing-values';
+import { KNOWN_PAGES } from '@/services/publishing/sharing-values';
 import { apiClient, canSync, useAccountStore } from '@/stores/account-store';
 import { showErrorToast } from '@/stores/toast';
 import { formatCount } from '@/utils/format-number';
@@ -49,8 +46,7 @@ export function startSharingTask({ journal, adapters, queryClient }: Runtime): S
 		if (origin !== 'autosave' && kinds.has(ENTRY_KIND)) void removePages(new Set(ids));
 	});
 	subscribeToEvent(journal, 'erased', signal, () => {
-		for (const name of [MASTODON_TOKEN_SECRET_NAME, MASTODON_REQUEST_SECRET_NAME])
-			adapters.secretStore.deleteSecret(name).catch(showErrorToast);
+		eraseMastodonSecrets(adapters.secretStore).catch(showErrorToast);
 	});
 	const subscriptions = [
 		useAccountStore.subscribe((state, previous) => {

@@ -1,5 +1,6 @@
 import { toBase64url } from '@exodus/bytes/base64.js';
 import { sha256 } from '@noble/hashes/sha2.js';
+import { noop } from 'es-toolkit/function/noop';
 import { z, type ZodType } from 'zod';
 
 import { UserError } from '@/errors/user-error';
@@ -126,16 +127,25 @@ export async function removeConnection({ journal, secretStore }: MastodonContext
 	await setDeviceValue(journal, MASTODON_ACCOUNT, null);
 }
 
+function revokeToken({ origin, client, accessToken }: z.infer<typeof credentialsSchema>) {
+	return requestMastodon(
+		{ origin },
+		{ path: '/oauth/revoke', body: { ...client, token: accessToken } },
+		z.object({}),
+	);
+}
+
+/** For an erase, which must work offline: the secrets go first, and the revocation may fail. */
+export async function eraseMastodonSecrets(secretStore: SecretStore): Promise<void> {
+	const credentials = await loadCredentials(secretStore).catch(noop);
+	await secretStore.deleteSecret(MASTODON_TOKEN_SECRET_NAME);
+	await secretStore.deleteSecret(MASTODON_REQUEST_SECRET_NAME);
+	if (credentials) await revokeToken(credentials).catch(noop);
+}
+
 /** Revokes the token. If the host does not confirm that, it rejects and keeps the connection. */
 export async function disconnectMastodon(context: MastodonContext): Promise<void> {
 	const credentials = await loadCredentials(context.secretStore);
-	if (credentials) {
-		const { origin, client, accessToken } = credentials;
-		await requestMastodon(
-			{ origin },
-			{ path: '/oauth/revoke', body: { ...client, token: accessToken } },
-			z.object({}),
-		);
-	}
+	if (credentials) await revokeToken(credentials);
 	await removeConnection(context);
 }

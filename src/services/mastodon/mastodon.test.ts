@@ -6,7 +6,12 @@ import { createMemorySecretStore } from '../../../test/support/memory-secret-sto
 import { getDeviceValue } from '../device-values';
 import { MASTODON_ACCOUNT } from '../publishing/sharing-values';
 import { listEntryPosts } from '../publishing/social-posts';
-import { beginAuthorization, completeAuthorization, disconnectMastodon } from './connection';
+import {
+	beginAuthorization,
+	completeAuthorization,
+	eraseMastodonSecrets,
+	disconnectMastodon,
+} from './connection';
 import { mastodonOriginSchema } from './instance';
 import { postStatus } from './post-status';
 
@@ -99,4 +104,15 @@ it('drops a token that was revoked on the host', async () => {
 		0,
 		null,
 	]);
+});
+
+it.each([
+	[null, 0],
+	[503, 1],
+])('erases its token when the host fails with %s, leaving %i there', async (status, tokenCount) => {
+	mastodon.state.tokens.clear();
+	await completeAuthorization(context, await requestConsent());
+	mastodon.state.failureStatus = status;
+	await eraseMastodonSecrets(context.secretStore);
+	expect([secrets.size, mastodon.state.tokens.size]).toEqual([0, tokenCount]);
 });
