@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit/function/noop';
 
+import { RequestError } from '@/errors/request-error';
 import { yieldToEventLoop } from '@/utils/time-slice';
 import { type PullResponse, pullResponseSchema } from '@common/api/sync';
 
@@ -10,6 +11,11 @@ import { loadCheckpoint, type SyncSession } from './sync-session';
 
 /** A smaller page is stored in less time than a timer takes. */
 const MIN_OVERLAPPED_ROW_COUNT = 20;
+
+/** An unchanged page stores only the time of the sync. A full device must still go on to push. */
+function ignoreStorageError(error: unknown): void {
+	if (error instanceof RequestError) throw error;
+}
 
 /**
  * Merges every page after the stored cursor and returns the number of rows. With `holdSeconds`
@@ -53,6 +59,8 @@ export async function pullChanges(session: SyncSession, holdSeconds = 0): Promis
 		const decodedPage = await decodePage(session, page);
 		await storing;
 		storing = applyPage(session, cursor, decodedPage);
+		if (page.rows.length === 0 && page.cursor === cursor)
+			storing = storing.catch(ignoreStorageError);
 		storing.catch(noop);
 		cursor = page.cursor;
 		rowCount += page.rows.length;

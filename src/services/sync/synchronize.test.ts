@@ -39,6 +39,14 @@ describe('two devices', () => {
 		expect([await first.getTexts(id), await second.getTexts(id)]).toEqual([['AAA'], ['AAA']]);
 	});
 
+	it('pass on an edit from a device that can no longer write', async () => {
+		await first.editText(id, 'saved before the storage filled');
+		await first.journal.database.orm.run('pragma query_only = on');
+		await expect(first.runSync()).rejects.toThrow('readonly');
+		await second.runSync();
+		expect(await second.getTexts(id)).toEqual(['saved before the storage filled']);
+	});
+
 	it('revert nothing when one returns after 40 days', async () => {
 		const deletedId = await addTestEntry(first.journal, 'to delete');
 		const lateId = await addTestEntry(first.journal, 'to edit late');
