@@ -2,7 +2,8 @@
 import { listTimeZoneNames } from './time-zone-names';
 
 export const DAY_MS = 86_400_000;
-const HOUR_MS = 3_600_000;
+export const HOUR_MS = 3_600_000;
+export const MINUTE_MS = 60_000;
 /** Hermes on iOS knows none of these zones. The number is in hours west of UTC. */
 const FIXED_ZONE_PATTERN = /^Etc\/GMT([+-](?:[1-9]|1[0-2])|-1[34])$/;
 

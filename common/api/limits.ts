@@ -1,7 +1,6 @@
-import { DAY_MS } from '../time-zone';
+import { DAY_MS, MINUTE_MS } from '../time-zone';
 
 const MEBIBYTE = 1024 * 1024;
-const MINUTE_MS = 60_000;
 
 /** UTF-8 bytes of one payload: ten encrypted 100,000-character versions in the worst case. */
 export const MAX_PAYLOAD_BYTES = 8 * MEBIBYTE;

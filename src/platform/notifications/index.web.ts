@@ -1,8 +1,8 @@
 // A browser cannot schedule notifications, so the open page checks the clock every minute.
 import { getNextOccurrence } from './next-occurrence';
-import type { Notifications, ScheduledNotification } from './types';
+import { MINUTE_MS } from '@common/time-zone';
 
-const MINUTE_MS = 60_000;
+import type { Notifications, ScheduledNotification } from './types';
 
 let currentSchedule: readonly ScheduledNotification[] = [];
 let tapListener: ((reminderId: string) => void) | null = null;

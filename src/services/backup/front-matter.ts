@@ -1,7 +1,5 @@
 import type { Entry } from '@/types/entry';
-import { getUtcOffset, toLocalDateTime } from '@common/time-zone';
-
-const MINUTE_MS = 60_000;
+import { getUtcOffset, toLocalDateTime, MINUTE_MS } from '@common/time-zone';
 
 function formatDateWithOffset({ createdAt, timeZone }: Entry): string {
 	const offset = getUtcOffset(createdAt, timeZone);

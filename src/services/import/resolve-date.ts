@@ -1,12 +1,11 @@
 import type { EntryDate } from '@/types/entry';
-import { fromLocalDateTime, getUtcOffset, isKnownTimeZone } from '@common/time-zone';
+import { fromLocalDateTime, getUtcOffset, isKnownTimeZone, MINUTE_MS } from '@common/time-zone';
 
 import { FIELD_SCHEMAS } from '../entry/entry-fields';
 import { ImportError } from './import-error';
 import type { DateOrder } from './types';
 import { readLeadingDate, type WrittenDate } from './written-date';
 
-const MINUTE_MS = 60_000;
 const DEFAULT_TIME = '12:00:00';
 /** One zone for each offset that is not a whole hour; `Etc/GMT±n` covers the others. */
 const FRACTIONAL_ZONES = [

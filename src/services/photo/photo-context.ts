@@ -1,5 +1,11 @@
 import type { EntryDate, PhotoExif } from '@/types/entry';
-import { fromLocalDateTime, getUtcOffset, toLocalDateTime, toLocalDay } from '@common/time-zone';
+import {
+	fromLocalDateTime,
+	getUtcOffset,
+	HOUR_MS,
+	toLocalDateTime,
+	toLocalDay,
+} from '@common/time-zone';
 
 import { queueContextCompletion } from '../context/completion-queue';
 import { setEntryLocation } from '../context/context-updates';
@@ -8,8 +14,6 @@ import { backfillEntryFields, setEntryDate } from '../entry/entry-updates';
 import { readEntryContent } from '../entry/read-entry';
 import type { Journal } from '../journal';
 import type { RecordUpdate } from '../record/record-store';
-
-const HOUR_MS = 3_600_000;
 
 /** Returns the date at which an entry in `timeZone` shows the time that the camera's clock did. */
 export function getPhotoDate(
