@@ -20,7 +20,33 @@ const NAME_PAIRS = [
 	['Pacific/Truk', 'Pacific/Chuuk'],
 ];
 
+/** Legacy names of the tz database, which older apps wrote into their exports. */
+const ALIASES = new Map(
+	Object.entries({
+		'Australia/Canberra': 'Australia/Sydney',
+		'Australia/NSW': 'Australia/Sydney',
+		'Australia/Victoria': 'Australia/Melbourne',
+		'Brazil/East': 'America/Sao_Paulo',
+		'Canada/Atlantic': 'America/Halifax',
+		'Canada/Central': 'America/Winnipeg',
+		'Canada/Eastern': 'America/Toronto',
+		'Canada/Mountain': 'America/Edmonton',
+		'Canada/Newfoundland': 'America/St_Johns',
+		'Canada/Pacific': 'America/Vancouver',
+		'Canada/Saskatchewan': 'America/Regina',
+		'US/Alaska': 'America/Anchorage',
+		'US/Arizona': 'America/Phoenix',
+		'US/Central': 'America/Chicago',
+		'US/Eastern': 'America/New_York',
+		'US/Hawaii': 'Pacific/Honolulu',
+		'US/Mountain': 'America/Denver',
+		'US/Pacific': 'America/Los_Angeles',
+	}),
+);
+
 /** Hermes on iOS accepts only `NSTimeZone.knownTimeZoneNames`, which may hold either name of a pair. */
 export function listTimeZoneNames(timeZone: string): readonly string[] {
-	return NAME_PAIRS.find((names) => names.includes(timeZone)) ?? [timeZone];
+	return (
+		NAME_PAIRS.find((names) => names.includes(timeZone)) ?? [ALIASES.get(timeZone) ?? timeZone]
+	);
 }
