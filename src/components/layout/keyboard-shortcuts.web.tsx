@@ -8,6 +8,7 @@ import { Chip } from '../ui/chip';
 import { ListRow } from '../ui/list-row';
 import { RowGroup } from '../ui/row-group';
 import { Sheet } from '../ui/sheet';
+import { captureTypeAhead } from './type-ahead';
 
 const MODIFIER = /Mac|iPad|iPhone/.test(navigator.userAgent) ? '⌘' : 'Ctrl';
 const SHORTCUT_KEYS = {
@@ -21,6 +22,7 @@ const SHORTCUT_KEYS = {
 };
 
 function openSearch(): void {
+	captureTypeAhead();
 	useLayoutStore.setState((state) => ({ searchShortcutCount: state.searchShortcutCount + 1 }));
 	navigateFromRoot('/search');
 }
@@ -36,7 +38,10 @@ export function KeyboardShortcuts() {
 		// Not by `target`: focus falls to the body when an overlay removes the focused element.
 		if (document.querySelector('[aria-modal]')) return;
 		const actions: Record<string, () => void> = {
-			n: () => void startNewEntry(),
+			n() {
+				captureTypeAhead();
+				void startNewEntry();
+			},
 			'/': openSearch,
 			'?': () => setIsListOpen(true),
 			Escape: () => router.canDismiss() && router.back(),
