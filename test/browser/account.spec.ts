@@ -75,7 +75,7 @@ test('a revoked device keeps its entries and gives them to no other account', as
 	await expect(page.getByRole('alert')).toContainText(account.email);
 	await getButton(page, 'Erase this journal').click();
 	await expect(page.getByRole('dialog')).toContainText('1 entry');
-	await expect(getButton(page, 'Sign out and erase')).toBeDisabled();
+	await expect(getButton(page, 'Erase the journal')).toBeDisabled();
 	await getButton(page, 'Cancel').click();
 	await expect(page.getByRole('dialog')).toHaveCount(0);
 

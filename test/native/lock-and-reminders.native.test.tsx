@@ -184,13 +184,13 @@ it('check 11: a tap that launched the app opens the editor after unlocking', asy
 it('erases the journal, the lock and the notifications when the passcode is forgotten', async () => {
 	await launchApp();
 	await pressControl('Forgot passcode?');
-	await pressControl('Sign out…');
+	await pressControl('Erase…');
 	expect(await screen.findByText(/1 entry/)).toBeOnTheScreen();
 	notificationMocks.getAllScheduledNotificationsAsync.mockResolvedValueOnce([
 		TAP_RESPONSE.notification.request,
 	]);
 	fireEvent.changeText(screen.getByLabelText(/Type/), 'erase');
-	await pressControl('Sign out and erase');
+	await pressControl('Erase the journal');
 	await waitFor(() =>
 		expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('weekend:0'),
 	);

@@ -21,6 +21,8 @@ interface SignOutSheetProps {
 
 function SignOutForm({ onClose }: Pick<SignOutSheetProps, 'onClose'>) {
 	const runtime = useRuntime();
+	const hasSession = useAccountStore(isSignedIn);
+	const buttonLabel = hasSession ? 'Sign out and erase' : 'Erase the journal';
 	const warnings = useQuery({
 		queryKey: ['local-only-data'],
 		gcTime: 0,
@@ -54,14 +56,14 @@ function SignOutForm({ onClose }: Pick<SignOutSheetProps, 'onClose'>) {
 					/>
 					<TypedConfirmation
 						expectedWord="erase"
-						buttonLabel="Sign out and erase"
+						buttonLabel={buttonLabel}
 						isBusy={signOut.isPending}
 						onConfirm={signOut.mutate}
 					/>
 				</>
 			) : (
 				<Button
-					label="Sign out and erase"
+					label={buttonLabel}
 					variant="danger"
 					isBusy={signOut.isPending}
 					onPress={signOut.mutate}

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { isSignedIn, useAccountStore } from '@/stores/account-store';
+
 import { SignOutSheet } from '../account/sign-out-sheet';
 import { Button } from '../ui/button';
 import { Sheet } from '../ui/sheet';
@@ -9,11 +11,13 @@ import { Sheet } from '../ui/sheet';
 export function ForgottenPasscodeSheet({ onClosed }: { readonly onClosed: () => void }) {
 	const [choice, setChoice] = useState<'signOut' | 'cancel' | null>(null);
 	const [isWarningOpen, setIsWarningOpen] = useState(false);
+	const hasSession = useAccountStore(isSignedIn);
+	const remedy = hasSession ? 'sign out, which erases' : 'erase';
 	return (
 		<>
 			<Sheet
 				title="Forgot passcode?"
-				description="A passcode can’t be recovered or reset. The only way past it is to sign out, which erases the journal on this device. Entries that have synced come back when you sign in again."
+				description={`A passcode can’t be recovered or reset. The only way past it is to ${remedy} the journal on this device. Entries that have synced come back when you sign in again.`}
 				isOpen={choice === null}
 				onClose={() => setChoice('cancel')}
 				onClosed={choice === 'signOut' ? () => setIsWarningOpen(true) : onClosed}
@@ -22,7 +26,7 @@ export function ForgottenPasscodeSheet({ onClosed }: { readonly onClosed: () => 
 					<Button label="Try another code" onPress={() => setChoice('cancel')} />
 					<Button
 						variant="secondary"
-						label="Sign out…"
+						label={hasSession ? 'Sign out…' : 'Erase…'}
 						onPress={() => setChoice('signOut')}
 					/>
 				</View>
