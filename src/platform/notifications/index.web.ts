@@ -1,7 +1,7 @@
 // A browser cannot schedule notifications, so the open page checks the clock every minute.
-import { getNextOccurrence } from './next-occurrence';
 import { MINUTE_MS } from '@common/time-zone';
 
+import { getNextOccurrence } from './next-occurrence';
 import type { Notifications, ScheduledNotification } from './types';
 
 let currentSchedule: readonly ScheduledNotification[] = [];
