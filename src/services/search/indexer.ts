@@ -94,6 +94,7 @@ async function indexBatch(
 		.where(and(isNull(entries.preview), not(entries.deleted)))
 		.orderBy(entries.sortKey)
 		.limit(batchSize);
+	if (rows.length === 0) return 0;
 
 	const yieldIfBusy = createTimeSlicer();
 	const documents = [];

@@ -132,3 +132,10 @@ describe('filters', () => {
 		]);
 	});
 });
+
+it('writes nothing once every entry is indexed, so it answers on a full device', async () => {
+	const id = await addTestEntry(journal, 'A heron');
+	await findIds('heron');
+	await journal.database.orm.run('pragma query_only = on');
+	expect(await findIds('heron')).toEqual([id]);
+});
