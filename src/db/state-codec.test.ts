@@ -6,11 +6,15 @@ import { decodeState, encodeState } from './state-codec';
 const EMPTY_STATE = { kind: 'entry', vector: { a: 1 }, deletedVector: {}, texts: [] };
 
 it('decodes every field with its own version, and keeps unknown keys', () => {
-	const fieldArbitrary = fc.record({
-		writerId: fc.constantFrom('a', 'b', '1 a'),
-		counter: fc.constantFrom(0, 1, 11),
-		value: fc.oneof(fc.string(), fc.constant(null), fc.dictionary(fc.uuid(), fc.integer())),
-	});
+	const fieldArbitrary = fc.record(
+		{
+			writerId: fc.constantFrom('a', 'b', '1 a'),
+			counter: fc.constantFrom(0, 1, 11),
+			value: fc.oneof(fc.string(), fc.constant(null), fc.dictionary(fc.uuid(), fc.integer())),
+			unknownKey: fc.nat(),
+		},
+		{ requiredKeys: ['writerId', 'counter', 'value'] },
+	);
 	const nameArbitrary = fc.string().map((name) => `tag:${name}`);
 	const property = fc.property(fc.dictionary(nameArbitrary, fieldArbitrary), (fields) => {
 		const state = { ...EMPTY_STATE, fields, unknownKey: [1] };

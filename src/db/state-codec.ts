@@ -2,20 +2,28 @@ import type { FieldGroup, FieldVersion, PackedState, RecordState } from '@/types
 
 type NamedField = readonly [name: string, field: FieldVersion];
 
+/** `writerId`, `counter` and `value`. */
+const KNOWN_KEY_COUNT = 3;
+
+/** A field with keys that this version does not know stays alone, and so keeps them. */
+function getGroupKey([name, field]: NamedField): string {
+	const isGroupable = Object.keys(field).length === KNOWN_KEY_COUNT;
+	return isGroupable ? `${field.counter} ${field.writerId}` : `name ${name}`;
+}
+
 /** The JSON that is stored and synced. A version is longer than most values, so each is written once. */
 export function encodeState(state: RecordState): string {
-	const fieldsByVersion = new Map<string, [NamedField, ...NamedField[]]>();
+	const groups = new Map<string, [NamedField, ...NamedField[]]>();
 	for (const namedField of Object.entries(state.fields)) {
-		const [, { writerId, counter }] = namedField;
-		const version = `${counter} ${writerId}`;
-		const namedFields = fieldsByVersion.get(version);
+		const groupKey = getGroupKey(namedField);
+		const namedFields = groups.get(groupKey);
 		if (namedFields) namedFields.push(namedField);
-		else fieldsByVersion.set(version, [namedField]);
+		else groups.set(groupKey, [namedField]);
 	}
 
 	const fields: Record<string, FieldVersion> = {};
 	const fieldGroups: FieldGroup[] = [];
-	for (const namedFields of fieldsByVersion.values()) {
+	for (const namedFields of groups.values()) {
 		const [[firstName, firstField]] = namedFields;
 		if (namedFields.length === 1) {
 			fields[firstName] = firstField;

@@ -10,7 +10,7 @@ const stateShape = {
 	vector: vectorSchema,
 	deletedVector: vectorSchema,
 	texts: z.array(z.looseObject({ ...versionShape, text: z.string() })),
-	fields: z.record(z.string(), z.object({ ...versionShape, value: z.unknown() })),
+	fields: z.record(z.string(), z.looseObject({ ...versionShape, value: z.unknown() })),
 };
 
 /** Validates a state from outside the database. Keys that this version does not know are kept. */

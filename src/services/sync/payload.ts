@@ -10,7 +10,7 @@ import { PHOTO_FIELD_PREFIX } from '../entry/entry-fields';
 import { packedStateSchema } from '../record/record-schema';
 import { isDeleted, isDraft, isPurged, toTombstone } from '../record/record-state';
 
-const PAYLOAD_FORMAT_VERSION = 1;
+const PAYLOAD_FORMAT_VERSION = 2;
 const NEVER_DELETED_PATTERN = /^\{"kind":"\w+","vector":\{[^}]*\},"deletedVector":\{\}/;
 
 export interface OutgoingRecord {

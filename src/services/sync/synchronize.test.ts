@@ -138,7 +138,7 @@ describe('a faulty server', () => {
 
 describe('a row from another version', () => {
 	it.each([
-		['newerFormat', { formatVersion: 2, payload: 'future' }],
+		['newerFormat', { formatVersion: 99, payload: 'future' }],
 		['damaged', { payload: '{"kind":' }],
 	])('is reported as %s and never overwritten', async (reason, changes) => {
 		account.alterRow(id, changes);
