@@ -14,7 +14,7 @@ import {
 import type { ApiClient } from '../api/api-client';
 import { renderEntryPhotos } from '../export/entry-photos';
 import type { PhotoLibrary } from '../photo/photo-library';
-import { enqueuePageRequest, sendPageRemovals } from './known-pages';
+import { enqueuePageRequest, refreshKnownPages, sendPageRemovals } from './known-pages';
 import { renderSharedPhoto } from './shared-photo';
 import { computeFingerprint, type PageOptions, selectPageContent } from './page-content';
 import { KNOWN_PAGES, updateDeviceValue } from './sharing-values';
@@ -61,6 +61,7 @@ export async function publishEntry(
 		fingerprint: computeFingerprint(content),
 	};
 	// A link that the writer has withdrawn must not come back to life.
+	await refreshKnownPages(journal, api);
 	await sendPageRemovals(journal, api);
 	return enqueuePageRequest(async () => {
 		const timeoutMs = photoIds.length > 0 ? PHOTO_UPLOAD_TIMEOUT_MS : undefined;
