@@ -38,6 +38,11 @@ export function requireSession(scope: FastifyInstance, context: ServerContext): 
 	});
 }
 
+/** The response to such a request reaches a script, and is never a document or an embedded resource. */
+export function requiresToken(request: FastifyRequest): boolean {
+	return request.server.hasRequestDecorator('session') && !isNavigation(request);
+}
+
 export function getSession(request: FastifyRequest): Session {
 	return request.getDecorator<Session>('session');
 }

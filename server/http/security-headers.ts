@@ -1,5 +1,7 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
+
+import { requiresToken } from './authentication';
 
 const LOCAL_SOURCES = ["'self'", 'blob:', 'data:'];
 
@@ -38,11 +40,6 @@ const DATA_HEADER_OPTIONS = {
 	xXssProtection: false,
 };
 
-/** Only a script sends one: never a navigation, a frame or an embedded resource. */
-function hasBearerToken({ headers }: FastifyRequest): boolean {
-	return headers.authorization?.startsWith('Bearer ') === true;
-}
-
 /**
  * A route overrides a header with `reply.header`. helmet is used directly because @fastify/helmet
  * parses its options again for every request.
@@ -55,7 +52,7 @@ export function registerSecurityHeaders(app: FastifyInstance, publicUrl: string)
 	});
 	const setDataHeaders = helmet({ ...DATA_HEADER_OPTIONS, strictTransportSecurity });
 	app.addHook('onRequest', (request, reply, done) => {
-		const setHeaders = hasBearerToken(request) ? setDataHeaders : setDocumentHeaders;
+		const setHeaders = requiresToken(request) ? setDataHeaders : setDocumentHeaders;
 		setHeaders(request.raw, reply.raw, () => done());
 	});
 }

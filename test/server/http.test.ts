@@ -66,12 +66,14 @@ describe('web app', () => {
 		expect(headers.get('x-content-type-options')).toBe('nosniff');
 	});
 
-	it('forbids everything in the policy of a response to a bearer token', async () => {
+	it('forbids everything in the policy of a route that requires a token, and of no other', async () => {
 		const { headers } = await getPath('/sync', { authorization: 'Bearer unknown' });
 		expect(headers.get('content-security-policy')).toBe(
 			"default-src 'none';frame-ancestors 'none'",
 		);
 		expect(headers.get('x-content-type-options')).toBe('nosniff');
+		const asset = await getPath(`/${BUNDLE_NAME}`, { authorization: 'Bearer unknown' });
+		expect(asset.headers.get('content-security-policy')).toContain('script-src');
 	});
 
 	it.each(['br', 'gzip', 'identity'])(

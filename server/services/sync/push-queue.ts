@@ -1,4 +1,9 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import type { SyncState } from '../account/users';
+
+/** A push on a connection that hangs must not block its account. The order is only for speed. */
+const MAX_WAIT_MS = 5000;
 
 /**
  * Runs an account's pushes in this process in turn, and gives each the state that the previous one
@@ -12,7 +17,12 @@ export class PushQueue {
 		userId: string,
 		runPush: (previousState: SyncState | undefined) => Promise<Result>,
 	): Promise<Result> {
-		const result = this.finalStates.get(userId)?.then(runPush) ?? runPush(undefined);
+		const previousState = this.finalStates.get(userId);
+		const result = previousState
+			? Promise.race([previousState, delay(MAX_WAIT_MS, undefined, { ref: false })]).then(
+					runPush,
+				)
+			: runPush(undefined);
 		const finalState = result
 			.then(
 				({ nextState }) => nextState,
