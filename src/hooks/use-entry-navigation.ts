@@ -63,13 +63,14 @@ interface NewEntryOptions {
 	readonly localDay?: string;
 	/** Prefills the editor. Left untouched, it creates no entry. */
 	readonly prompt?: string | null;
+	readonly onError?: () => void;
 }
 
 /** Returns a function that opens the editor on a new draft. */
 export function useNewEntry() {
 	const createDatedDraft = useDraftCreator();
 	return useCallback(
-		async ({ localDay, prompt }: NewEntryOptions = {}) => {
+		async ({ localDay, prompt, onError }: NewEntryOptions = {}) => {
 			useLayoutStore.setState(({ openEntryId }) => ({ replacedEntryId: openEntryId }));
 			try {
 				const entryId = await createDatedDraft(localDay);
@@ -77,6 +78,7 @@ export function useNewEntry() {
 				navigateToEditor(entryId);
 			} catch (error) {
 				useLayoutStore.setState({ replacedEntryId: null });
+				onError?.();
 				showErrorToast(error);
 			}
 		},

@@ -12,3 +12,10 @@ test('keys typed right after a shortcut reach the field that it opens', async ({
 	await expect(page).toHaveURL(/\/search/);
 	await expect(getEntryRows(page)).toHaveCount(1);
 });
+
+test('words typed before the editor opens survive a Tab', async ({ page }) => {
+	await openApp(page);
+	await page.keyboard.type('nHi');
+	await page.keyboard.press('Tab');
+	await expect(getEditorField(page)).toHaveValue('Hi');
+});

@@ -38,10 +38,7 @@ export function KeyboardShortcuts() {
 		// Not by `target`: focus falls to the body when an overlay removes the focused element.
 		if (document.querySelector('[aria-modal]')) return;
 		const actions: Record<string, () => void> = {
-			n() {
-				captureTypeAhead();
-				void startNewEntry();
-			},
+			n: () => void startNewEntry({ onError: captureTypeAhead() }),
 			'/': openSearch,
 			'?': () => setIsListOpen(true),
 			Escape: () => router.canDismiss() && router.back(),

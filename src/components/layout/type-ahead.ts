@@ -1,10 +1,11 @@
-const TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 30_000;
 
 /**
  * For a shortcut that opens a text field: collects what is typed until that field takes the focus,
- * and inserts it there. An invisible textarea collects it, so dead keys and pasting work.
+ * and inserts it there. An invisible textarea collects it, so dead keys and pasting work. Call the
+ * returned function if the field will not open.
  */
-export function captureTypeAhead(): void {
+export function captureTypeAhead(): () => void {
 	const buffer = document.createElement('textarea');
 	buffer.ariaLabel = 'Opening';
 	buffer.tabIndex = -1;
@@ -34,8 +35,10 @@ export function captureTypeAhead(): void {
 	}
 
 	document.addEventListener('focusin', () => queueMicrotask(handleFocusChange), { signal });
-	document.addEventListener('pointerdown', stopCapture, { signal });
+	const stopIfEmpty = () => buffer.value || stopCapture();
+	document.addEventListener('pointerdown', stopIfEmpty, { signal });
 	buffer.addEventListener('keydown', ({ key }) => {
-		if (key === 'Escape' || key === 'Tab') stopCapture();
+		if (key === 'Escape' || key === 'Tab') stopIfEmpty();
 	});
+	return stopCapture;
 }
