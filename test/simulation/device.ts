@@ -8,7 +8,7 @@ import { loadEntries } from '@/services/entry/entry-store';
 import { createJournal, type Journal } from '@/services/journal';
 import { runLiveSync } from '@/services/sync/live-sync';
 import { createSyncSession } from '@/services/sync/sync-session';
-import { synchronizeRecords } from '@/services/sync/synchronize';
+import { MAX_STALLED_ROUNDS, synchronizeRecords } from '@/services/sync/synchronize';
 import type { Entry } from '@/types/entry';
 
 import { createDirectClient } from '../fake-api/direct-client';
@@ -122,10 +122,15 @@ export class SimulatedDevice {
 	async startSync(): Promise<void> {
 		if (this.syncController || !this.isOnline) return;
 		const session = await this.createSession();
+		const countRestores = () => this.environment.eventCounts['server restores'] ?? 0;
+		const initialRestoreCount = countRestores();
 		runLiveSync(session, () => undefined).catch((error) => {
 			if (!(error instanceof RequestError || error instanceof CrashError))
 				this.environment.violations.push(`sync threw ${error.stack}`);
-			if (error.code === 'internal_error') this.environment.violations.push('sync stalled');
+			// A restore between a push and its pull really does leave that round without progress.
+			const mayStall = countRestores() - initialRestoreCount >= MAX_STALLED_ROUNDS;
+			if (error.code === 'internal_error' && !mayStall)
+				this.environment.violations.push('sync stalled');
 			if (!session.signal.aborted) this.stopSync();
 		});
 	}

@@ -9,7 +9,7 @@ import { writeSyncReset } from './reset';
 import { listPendingIds } from './sync-counts';
 import { loadCheckpoint, type SyncSession } from './sync-session';
 
-const MAX_STALLED_ROUNDS = 3;
+export const MAX_STALLED_ROUNDS = 3;
 
 function resetSession(session: SyncSession): Promise<void> {
 	return session.journal.database.write(async (transaction) => {
