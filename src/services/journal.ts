@@ -1,11 +1,14 @@
 import mitt, { type Emitter } from 'mitt';
 
 import type { Database } from '@/db/database';
+import type { OutgoingRecord } from '@/types/record';
 
 export type ChangeOrigin = 'local' | 'autosave' | 'sync';
 
 export type JournalEvents = {
 	/** Emitted after the commit. */
+	/** Emitted inside the `write` task, before a commit that may fail. */
+	autosaveStaged: OutgoingRecord;
 	recordsChanged: {
 		readonly ids: readonly string[];
 		readonly kinds: ReadonlySet<string>;

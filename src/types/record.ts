@@ -36,6 +36,14 @@ export interface PackedState extends RecordState {
 	readonly fieldGroups?: readonly FieldGroup[];
 }
 
+/** What a push needs of a record. */
+export interface OutgoingRecord {
+	readonly id: string;
+	readonly baseUpdatedAt: number | null;
+	/** The encoded state. */
+	readonly json: string;
+}
+
 /** Who makes a change, and the device time of it. */
 export interface Author {
 	readonly writerId: string;

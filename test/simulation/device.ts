@@ -17,7 +17,7 @@ import { nodeAesGcm } from '../support/node-aes-gcm';
 import { MIGRATIONS, openNodeConnection } from '../support/node-sqlite';
 import type { Environment } from './environment';
 
-class CrashError extends Error {}
+export class CrashError extends Error {}
 
 type Connection = ReturnType<typeof openNodeConnection>;
 

@@ -22,8 +22,10 @@ export class Environment {
 	readonly countEvent = (name: string): void => {
 		this.eventCounts[name] = (this.eventCounts[name] ?? 0) + 1;
 	};
+	readonly hasSingleWriter: boolean;
 
 	constructor(seed: number) {
+		this.hasSingleWriter = seed % 5 === 0;
 		this.random = createRandom(seed);
 		this.server = new FakeApi({
 			getTime: () => this.time + this.serverClockOffsetMs,

@@ -81,10 +81,9 @@ export async function runSimulation(
 	seed: number,
 ): Promise<Pick<Environment, 'violations' | 'eventCounts'>> {
 	const environment = new Environment(seed);
-	const { random, network, violations, eventCounts } = environment;
+	const { random, network, violations, eventCounts, hasSingleWriter } = environment;
 	const devices: SimulatedDevice[] = [];
 	while (devices.length < 3) devices.push(await SimulatedDevice.open(environment));
-	const hasSingleWriter = seed % 5 === 0;
 	const firstEncryptionStep = seed % 2 === 1 ? random.getInteger(STEP_COUNT * 0.7) : Infinity;
 
 	for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {

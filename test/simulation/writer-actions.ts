@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import { difference } from 'es-toolkit/array';
 
 import { keepAllVersions, keepVersion } from '@/services/conflict/resolve-conflict';
@@ -16,19 +18,30 @@ import {
 import type { RecordUpdate } from '@/services/record/record-store';
 import type { Entry } from '@/types/entry';
 
-import type { SimulatedDevice } from './device';
+import { CrashError, type SimulatedDevice } from './device';
 import type { Environment } from './environment';
 import { splitWords } from './oracle';
 import { renameTag } from './tag-actions';
 
-async function typeWord({ random, oracle, countEvent }: Environment, device: SimulatedDevice) {
+async function typeWord(
+	{ random, oracle, countEvent, hasSingleWriter }: Environment,
+	device: SimulatedDevice,
+) {
 	const { editor } = device;
 	if (!editor) return;
 	const words = splitWords(editor.text);
 	if (random.getBoolean(0.1))
 		oracle.removeContent(words.splice(random.getInteger(words.length), 1));
 	const hashtags = random.getBoolean(0.4) ? ['#shared'] : [];
-	editor.text = [...words, oracle.addContent(editor.session.entryId), ...hashtags].join(' ');
+	const word = oracle.addContent(editor.session.entryId);
+	editor.text = [...words, word, ...hashtags].join(' ');
+	// The save may have been pushed already. If it returns after a later edit, both texts are kept.
+	if (!hasSingleWriter && random.getBoolean(0.06)) {
+		oracle.removeContent([word]);
+		device.isCrashDue = true;
+		countEvent('crashes during a save');
+		return assert.rejects(editor.session.save(editor.text), CrashError);
+	}
 	countEvent('saves');
 	if (random.getBoolean(0.5)) return editor.session.save(editor.text);
 	device.editor = null;

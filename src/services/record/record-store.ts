@@ -120,6 +120,10 @@ export async function writeRecords(
 			});
 	}
 	await projectEntries(journal, transaction, entryChanges);
+	for (const { id, baseUpdatedAt, isPending, stateJson: json } of rows) {
+		if (origin === 'autosave' && isPending)
+			journal.events.emit('autosaveStaged', { id, baseUpdatedAt, json });
+	}
 	transaction.onCommit(() =>
 		journal.events.emit('recordsChanged', {
 			ids: changes.map(({ id }) => id),

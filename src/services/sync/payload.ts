@@ -2,7 +2,7 @@ import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 
 import { decodeState, unpackState } from '@/db/state-codec';
-import type { RecordState } from '@/types/record';
+import type { OutgoingRecord, RecordState } from '@/types/record';
 import type { RecordRow, RecordWrite } from '@common/api/sync';
 
 import type { AccountCipher } from '../encryption/account-cipher';
@@ -12,13 +12,6 @@ import { isDeleted, isDraft, isPurged, toTombstone } from '../record/record-stat
 
 const PAYLOAD_FORMAT_VERSION = 2;
 const NEVER_DELETED_PATTERN = /^\{"kind":"\w+","vector":\{[^}]*\},"deletedVector":\{\}/;
-
-export interface OutgoingRecord {
-	readonly id: string;
-	readonly baseUpdatedAt: number | null;
-	/** The `state` column as stored. */
-	readonly json: string;
-}
 
 async function encodePayload(
 	cipher: AccountCipher | null,

@@ -6,9 +6,10 @@ import { isAnyOf } from '@/db/expressions';
 import { IS_STATE_OF_RECORD, records, recordStates } from '@/db/schema/records';
 import { cachePreparedQuery } from '@/db/statements';
 import { hasErrorCode, RequestError } from '@/errors/request-error';
-import { pushResponseSchema } from '@common/api/sync';
+import type { OutgoingRecord } from '@/types/record';
+import { type PushResponse, pushResponseSchema } from '@common/api/sync';
 
-import { encodeRecord, type OutgoingRecord } from './payload';
+import { encodeRecord } from './payload';
 import { loadCheckpoint, type SyncSession } from './sync-session';
 
 /** Characters of state JSON in a request of more than one record. */
@@ -67,17 +68,25 @@ function loadBatch(session: SyncSession, ids: readonly string[]) {
 	});
 }
 
+async function requestPush(
+	{ api, cipher, signal, timeoutMs }: SyncSession,
+	cursor: string | null,
+	batch: readonly OutgoingRecord[],
+): Promise<PushResponse> {
+	const writes = await Promise.all(batch.map((record) => encodeRecord(cipher, record)));
+	return api.requestJson(
+		{ method: 'POST', path: '/sync', body: { cursor, records: writes }, timeoutMs, signal },
+		pushResponseSchema,
+	);
+}
+
 async function postRecords(
 	session: SyncSession,
 	cursor: string | null,
 	batch: readonly PendingRecord[],
 ): Promise<PushOutcome> {
-	const { api, cipher, signal, timeoutMs, sentRevisions, rejections } = session;
-	const writes = await Promise.all(batch.map((record) => encodeRecord(cipher, record)));
-	const { writeId, results } = await api.requestJson(
-		{ method: 'POST', path: '/sync', body: { cursor, records: writes }, timeoutMs, signal },
-		pushResponseSchema,
-	);
+	const { sentRevisions, rejections } = session;
+	const { writeId, results } = await requestPush(session, cursor, batch);
 	if (results.length !== batch.length) throw new RequestError('invalid_response');
 	if (writeId && sentRevisions.size < MAX_UNCONFIRMED_WRITES)
 		sentRevisions.set(writeId, new Map(batch.map(({ id, revision }) => [id, revision])));
@@ -95,8 +104,9 @@ async function postRecords(
 	return outcome;
 }
 
-function isCausedByRecord({ code, detail }: RequestError): boolean {
-	return code === 'too_large' || detail?.field?.startsWith('records.') === true;
+function isCausedByRecord(error: unknown): error is RequestError {
+	if (!(error instanceof RequestError)) return false;
+	return error.code === 'too_large' || error.detail?.field?.startsWith('records.') === true;
 }
 
 /** Halves a batch that is too large or is refused whole, so that one record blocks no other. */
@@ -111,7 +121,7 @@ async function sendBatch(
 		if (batch.length === 1 || sumBy(batch, ({ json }) => json.length) <= MAX_REQUEST_LENGTH)
 			return await postRecords(session, cursor, batch);
 	} catch (error) {
-		if (!(error instanceof RequestError && isCausedByRecord(error))) throw error;
+		if (!isCausedByRecord(error)) throw error;
 		if (batch.length === 1) {
 			session.rejections.set(first.id, { revision: first.revision, error });
 			return EMPTY_OUTCOME;
@@ -122,6 +132,24 @@ async function sendBatch(
 		await sendBatch(session, cursor, batch.slice(0, middleIndex)),
 		await sendBatch(session, cursor, batch.slice(middleIndex)),
 	);
+}
+
+/**
+ * Sends an autosave while it commits, and returns whether the server accepted it. Call it inside the
+ * save's `write` task. The commit may fail, so no revision is recorded: the pull merges this write.
+ */
+export async function pushStagedRecord(
+	session: SyncSession,
+	record: OutgoingRecord,
+): Promise<boolean> {
+	const { cursor, unreadableRows } = await loadCheckpoint(session);
+	if (unreadableRows[record.id] || session.rejections.has(record.id)) return false;
+	try {
+		return (await requestPush(session, cursor, [record])).writeId !== null;
+	} catch (error) {
+		if (isCausedByRecord(error)) return false;
+		throw error;
+	}
 }
 
 interface PushOptions {
