@@ -5,6 +5,7 @@ import type { SqlConnection, SqlStatement } from '@/platform/sqlite/types';
 
 import { migrateDatabase } from './migrate';
 import { createOrm, type QueryBuilder, toStatement } from './statements';
+import { truncateLog } from './write-ahead-log';
 
 const PRAGMAS = [
 	'synchronous = FULL',
@@ -32,6 +33,8 @@ export interface Database {
 	 * Its reads do not see its own statements, and it must not call `write` again.
 	 */
 	write<Result>(task: (transaction: Transaction) => Result | Promise<Result>): Promise<Result>;
+	/** Moves the WAL into the database file and empties it. */
+	truncateLog(): Promise<void>;
 	/** Closes the connection after the queued writes. */
 	close(): Promise<void>;
 }
@@ -85,6 +88,7 @@ export async function openDatabase(
 				for (const callback of callbacks) callback();
 				return result;
 			}),
+		truncateLog: () => truncateLog(connection),
 		close: () => enqueue(() => connection.close()),
 	};
 }

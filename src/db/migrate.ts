@@ -1,6 +1,8 @@
 import { UserError } from '@/errors/user-error';
 import type { SqlConnection } from '@/platform/sqlite/types';
 
+import { truncateLog } from './write-ahead-log';
+
 /**
  * Applies the drizzle-kit `migrations` (SQL texts, oldest first) that the database lacks.
  * `user_version` counts the applied ones and commits with each, so an interrupted run resumes.
@@ -24,7 +26,5 @@ export async function migrateDatabase(
 		];
 		await connection.executeTransaction(statements.map((sql) => ({ sql, params: [] })));
 	}
-	// Migrations leave a large WAL, which every launch would read.
-	if (appliedCount < migrations.length)
-		await connection.query({ sql: 'PRAGMA wal_checkpoint(TRUNCATE)', params: [] });
+	if (appliedCount < migrations.length) await truncateLog(connection);
 }

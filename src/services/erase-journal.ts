@@ -16,5 +16,5 @@ export async function eraseJournal({ database, events }: Journal): Promise<void>
 		});
 		transaction.onCommit(() => events.emit('erased'));
 	});
-	await database.orm.run(sql`pragma wal_checkpoint(truncate)`);
+	await database.truncateLog();
 }

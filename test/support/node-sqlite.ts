@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 
-import { PHONE_PAGE_BYTES } from '@/platform/sqlite/page-size';
+import { PHONE_CHECKPOINT_PAGE_COUNT, PHONE_PAGE_BYTES } from '@/platform/sqlite/phone-settings';
 import { createStatementCache } from '@/platform/sqlite/statement-cache';
 import type { SqlConnection, SqlStatement } from '@/platform/sqlite/types';
 
@@ -14,13 +14,14 @@ export const MIGRATIONS = readdirSync(MIGRATION_DIRECTORY)
 	.sort()
 	.map((fileName) => readFileSync(path.join(MIGRATION_DIRECTORY, fileName), 'utf8'));
 
-/** Opens a file path, `:memory:`, or a serialized database. */
+/** Opens a file path, `:memory:`, or a serialized database, with the settings of a phone. */
 export function openNodeConnection(
 	source: string | Buffer = ':memory:',
 ): SqlConnection & { readonly sqlite: Sqlite.Database } {
 	const sqlite = new Sqlite(source);
 	sqlite.pragma(`page_size = ${PHONE_PAGE_BYTES}`);
 	sqlite.pragma('journal_mode = WAL');
+	sqlite.pragma(`wal_autocheckpoint = ${PHONE_CHECKPOINT_PAGE_COUNT}`);
 	const getStatement = createStatementCache(
 		(sql) => sqlite.prepare<unknown[], unknown[]>(sql),
 		() => undefined,

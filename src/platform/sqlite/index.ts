@@ -6,7 +6,7 @@ import pLimit from 'p-limit';
 import { UserError } from '@/errors/user-error';
 
 import { secretStore } from '../secret-store';
-import { PHONE_PAGE_BYTES } from './page-size';
+import { PHONE_CHECKPOINT_PAGE_COUNT, PHONE_PAGE_BYTES } from './phone-settings';
 import type { SqlConnection, SqliteDriver, SqlStatement } from './types';
 
 const DATABASE_NAME = 'journal.db';
@@ -32,7 +32,9 @@ async function unlockDatabase(database: SQLiteDatabase): Promise<void> {
 		);
 	}
 	if (!storedKey) await secretStore.setSecret(KEY_NAME, key);
-	await database.execAsync('PRAGMA journal_mode = WAL;');
+	await database.execAsync(`
+		PRAGMA journal_mode = WAL;
+		PRAGMA wal_autocheckpoint = ${PHONE_CHECKPOINT_PAGE_COUNT};`);
 }
 
 /** Prepares each distinct SQL text once, and returns the rows of the last statement. */

@@ -137,16 +137,18 @@ export async function updateIndex(journal: Journal, signal?: AbortSignal): Promi
 	}
 }
 
-/** Updates the index whenever writing pauses, until the returned function is called. */
+/** Updates the index and empties the WAL whenever writing pauses, until the returned function is called. */
 export function startIdleIndexing(journal: Journal): () => void {
 	const controller = new AbortController();
 	const { signal } = controller;
+	async function runIdleWork(): Promise<void> {
+		await updateIndex(journal, signal);
+		if (!signal.aborted) await journal.database.truncateLog();
+	}
 	// After a failure the rows stay queued; the next search retries them and shows the error.
-	const scheduleUpdate = debounce(
-		() => void updateIndex(journal, signal).catch(noop),
-		IDLE_DELAY_MS,
-		{ signal },
-	);
+	const scheduleUpdate = debounce(() => void runIdleWork().catch(noop), IDLE_DELAY_MS, {
+		signal,
+	});
 	scheduleUpdate();
 	subscribeToEvent(journal, 'recordsChanged', signal, scheduleUpdate);
 	return () => controller.abort();

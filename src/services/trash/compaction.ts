@@ -33,10 +33,6 @@ async function countChanges({ database }: Journal): Promise<number> {
 	return Number(row?.[0]);
 }
 
-async function truncateLog({ database }: Journal): Promise<void> {
-	await database.orm.run(sql`pragma wal_checkpoint(truncate)`);
-}
-
 /**
  * Merging a lone segment adds an FTS5 level each time, and at 2,000 levels the index is reported as
  * corrupt. With a second segment, FTS5 takes the path that bounds the level count.
@@ -71,7 +67,7 @@ async function rewritePages({ database: { orm } }: Journal): Promise<void> {
 /** Returns whether another step is needed. */
 async function runCompactionStep(journal: Journal, transaction: Transaction): Promise<boolean> {
 	if (await mergeSegments(journal)) return true;
-	await rewritePages(journal).finally(() => truncateLog(journal));
+	await rewritePages(journal).finally(() => journal.database.truncateLog());
 	writeDeviceValue(journal, transaction, IS_COMPACTION_DUE, false);
 	return false;
 }
@@ -80,7 +76,7 @@ async function runCompactionStep(journal: Journal, transaction: Transaction): Pr
 export async function compactDatabase(journal: Journal, signal?: AbortSignal): Promise<void> {
 	if (!(await getDeviceValue(journal, IS_COMPACTION_DUE))) return;
 	const { write } = journal.database;
-	await write(() => truncateLog(journal));
+	await write(() => journal.database.truncateLog());
 	await write(addEmptySegment);
 	const yieldIfBusy = createTimeSlicer();
 	while (
