@@ -11,6 +11,8 @@ import { loadCheckpoint, type SyncSession } from './sync-session';
 
 /** A smaller page is stored in less time than a timer takes. */
 const MIN_OVERLAPPED_ROW_COUNT = 20;
+/** Rows that confirm a push of several batches carry no payload, so a page holds more of them. */
+const CONFIRMATION_PAGE_FACTOR = 4;
 
 /** An unchanged page stores only the time of the sync. A full device must still go on to push. */
 function ignoreStorageError(error: unknown): void {
@@ -24,6 +26,7 @@ function ignoreStorageError(error: unknown): void {
 export async function pullChanges(session: SyncSession, holdSeconds = 0): Promise<number> {
 	const { journal, api, cipher, signal, sentRevisions } = session;
 	const knownWriteIds = [...sentRevisions.keys()];
+	const limit = session.pullRowCount * (knownWriteIds.length > 1 ? CONFIRMATION_PAGE_FACTOR : 1);
 	const fetchPage = (since: string | null, timeoutSeconds = 0): Promise<PullResponse> =>
 		api.requestJson(
 			{
@@ -31,7 +34,7 @@ export async function pullChanges(session: SyncSession, holdSeconds = 0): Promis
 				path: '/sync',
 				query: {
 					since: since ?? undefined,
-					limit: session.pullRowCount,
+					limit,
 					timeoutSeconds,
 					knownWriteIds: knownWriteIds.join(',') || undefined,
 				},
