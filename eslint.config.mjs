@@ -41,6 +41,7 @@ const WEB_FILES = [
 	'**/*.web.{ts,tsx}',
 	'src/components/map/leaflet/**',
 	'src/components/editor/textarea-controller.ts',
+	'src/components/layout/type-ahead.ts',
 	'src/platform/*/{worker,blob-file,blob-form,heic-decoder,origin-file,probe-file,tab-lock}.ts',
 ];
 const HERMES_MESSAGE = 'Phones lack it; see hermes.shared.js.';
