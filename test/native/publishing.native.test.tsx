@@ -34,6 +34,7 @@ const ENTRY_ID = '5b0f6c1e-7a55-4c0b-9d0e-3f4a8c2d1e90';
 const PAGE_URL = 'https://journal.test/p/AbCdEf0123';
 const POST_URL = 'https://mastodon.test/@writer/1';
 const RESPONSES = {
+	'/publications': { publications: [] },
 	[`/entries/${ENTRY_ID}/publish`]: {
 		entryId: ENTRY_ID,
 		slug: 'AbCdEf0123',

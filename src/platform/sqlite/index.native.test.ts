@@ -15,7 +15,7 @@ function mockDatabase(fileKey?) {
 	openDatabaseAsync.mockResolvedValue({
 		async execAsync(sql) {
 			executedSql.push(sql);
-			if (fileKey && sql.startsWith('PRAGMA key') && !sql.includes(fileKey))
+			if (fileKey && sql.includes('PRAGMA key') && !sql.includes(fileKey))
 				throw new Error('file is not a database');
 			sqlite.exec(sql);
 		},
@@ -48,6 +48,8 @@ it('applies a new 256-bit key first and stores it', async () => {
 	const executedSql = mockDatabase();
 	await openConnection();
 	expect(executedSql[0]).toContain(`PRAGMA key = "x'${'ab'.repeat(32)}'"`);
+	// A stored database opens with no other page size, and it must be set before the first read.
+	expect(executedSql[0]).toMatch(/PRAGMA key .*PRAGMA cipher_page_size = 8192;.*SELECT/s);
 	expect(SecureStore.setItemAsync).toHaveBeenCalledWith(
 		'database-key',
 		'ab'.repeat(32),
