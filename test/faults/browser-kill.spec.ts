@@ -1,12 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 
 import fc from 'fast-check';
 
-import { openDatabase } from '@/db/database';
-import { createJournal } from '@/services/journal';
-
-import { addEntriesInBatches, generateJournalEntries } from '../../dev/generated-journal';
+import { generateJournalEntries } from '../../dev/generated-journal';
 import {
 	expect,
 	getButton,
@@ -16,14 +12,11 @@ import {
 	writeEntry,
 } from '../support/browser';
 import { installDatabase } from '../support/browser-database';
-import { MIGRATIONS, openNodeConnection } from '../support/node-sqlite';
 import { chooseLargeImport, completeLargeImport, IMPORTED_TEXTS } from './large-import';
+import { writeOldDatabase } from './old-database';
 import { killBrowser, test } from './persistent-browser';
 import { readStoredTexts } from './stored-journal';
 import { prepareTornWrite } from './torn-write';
-
-/** The schema before the first migration that rewrites existing data. */
-const OLD_SCHEMA_VERSION = 4;
 
 function sampleWriteCounts(min: number, max: number): Set<number> {
 	return new Set(fc.sample(fc.noBias(fc.integer({ min, max })), { seed: 11, numRuns: 2 }));
@@ -110,14 +103,8 @@ for (const writeCount of sampleWriteCounts(4, 12)) {
 	}, testInfo) => {
 		await mkdir(testInfo.outputDir, { recursive: true });
 		const databasePath = testInfo.outputPath('journal.db');
-		const database = await openDatabase(
-			openNodeConnection(databasePath),
-			MIGRATIONS.slice(0, OLD_SCHEMA_VERSION),
-		);
 		const entries = [...generateJournalEntries(200, writeCount)];
-		const environment = { getTime: Date.now, generateId: randomUUID };
-		await addEntriesInBatches(createJournal(database, environment), entries);
-		await database.close();
+		await writeOldDatabase(databasePath, entries);
 
 		let page = await launchBrowser();
 		await installDatabase(page.context(), server.url, databasePath);
