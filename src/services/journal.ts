@@ -6,9 +6,9 @@ import type { OutgoingRecord } from '@/types/record';
 export type ChangeOrigin = 'local' | 'autosave' | 'sync';
 
 export type JournalEvents = {
-	/** Emitted after the commit. */
 	/** Emitted inside the `write` task, before a commit that may fail. */
 	autosaveStaged: OutgoingRecord;
+	/** Emitted after the commit. */
 	recordsChanged: {
 		readonly ids: readonly string[];
 		readonly kinds: ReadonlySet<string>;

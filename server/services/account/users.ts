@@ -60,7 +60,7 @@ export async function lockAccount(client: Queryable, userId: string): Promise<Sy
 	);
 }
 
-/** Foreign keys cascade to all of the account's rows; its files move to `orphan_files`. */
+/** Foreign keys and a trigger remove all of the account's rows; its files move to `orphan_files`. */
 export async function deleteUser(database: Queryable, userId: string): Promise<void> {
 	await database.query(
 		`WITH deleted AS (DELETE FROM users WHERE id = $1 RETURNING email)

@@ -1,8 +1,8 @@
 import type { Session } from '../account/sessions';
 
 /**
- * The sessions that hold a long poll in this process, by bearer token. Any change to an account
- * ends its polls, so a push beside one need not load the session again. That is only an assumption:
+ * The sessions that hold a long poll in this process, by bearer token. A write of records or of the
+ * key ends a poll, so a push beside one need not load the session again. That is only an assumption:
  * the statement that stores the push checks the session and the account's state.
  */
 export class PollingSessions {

@@ -23,7 +23,7 @@ interface EntryChange {
 	readonly state: RecordState;
 }
 
-interface PlacedEntry {
+interface KeyedEntry {
 	readonly id: string;
 	readonly sortKey: number;
 	readonly content: EntryContent;
@@ -62,7 +62,7 @@ const getPositionsQuery = cachePreparedQuery((orm) =>
 		.prepare(),
 );
 
-function toEntryRow({ id, sortKey, content }: PlacedEntry): typeof entries.$inferSelect {
+function toEntryRow({ id, sortKey, content }: KeyedEntry): typeof entries.$inferSelect {
 	return {
 		sortKey,
 		id,
@@ -84,7 +84,7 @@ function toEntryRow({ id, sortKey, content }: PlacedEntry): typeof entries.$infe
 	};
 }
 
-function toPhotoRows({ id, sortKey, content }: PlacedEntry): (typeof photos.$inferSelect)[] {
+function toPhotoRows({ id, sortKey, content }: KeyedEntry): (typeof photos.$inferSelect)[] {
 	return content.photos.map((photo, position) => ({ ...photo, entryId: id, sortKey, position }));
 }
 
@@ -111,14 +111,14 @@ async function replaceRows(
 	});
 
 	if (previousRows.length > 0) transaction.add(deleteEntries({ ids }));
-	const placedEntries: PlacedEntry[] = [];
+	const keyedEntries: KeyedEntry[] = [];
 	const staleKeys: number[] = [];
 	for (const { id, sortKey, createdAt, localDay } of previousRows) {
 		const content = contents.get(id);
 		const isKeyValid = content?.createdAt === createdAt && content.localDay === localDay;
 		if (!isKeyValid || content.deleted) staleKeys.push(sortKey);
 		if (!isKeyValid) continue;
-		placedEntries.push({ id, sortKey, content });
+		keyedEntries.push({ id, sortKey, content });
 		contents.delete(id);
 	}
 
@@ -129,10 +129,10 @@ async function replaceRows(
 		localDay: content.localDay,
 	}));
 	for (const [{ id, content }, sortKey] of await allocateSortKeys(journal, positions))
-		placedEntries.push({ id, sortKey, content });
+		keyedEntries.push({ id, sortKey, content });
 	transaction.add(
-		...insertEntries(placedEntries.map(toEntryRow)),
-		...insertPhotos(placedEntries.flatMap(toPhotoRows)),
+		...insertEntries(keyedEntries.map(toEntryRow)),
+		...insertPhotos(keyedEntries.flatMap(toPhotoRows)),
 	);
 	removeFromIndex(transaction, staleKeys);
 }

@@ -18,7 +18,7 @@ import { isDraft, wasEverDeleted } from './record-state';
 
 export type StoredRecord = Awaited<ReturnType<typeof selectRecords>>[number];
 
-type RecordRow = Omit<typeof records.$inferSelect, 'key'> & { readonly stateJson: string };
+type RecordInsert = Omit<typeof records.$inferSelect, 'key'> & { readonly stateJson: string };
 
 export interface RecordChange {
 	readonly id: string;
@@ -34,11 +34,11 @@ export interface RecordChange {
 /** Returns the next state; returning `state` itself writes nothing. */
 export type RecordUpdate = (state: RecordState, author: Author) => RecordState;
 
-const upsertRecords = compileInsert<RecordRow>(records, {
+const upsertRecords = compileInsert<RecordInsert>(records, {
 	conflictTarget: records.id,
 	values: { key: sql`null` },
 });
-const upsertStates = compileInsert<RecordRow>(recordStates, {
+const upsertStates = compileInsert<RecordInsert>(recordStates, {
 	conflictTarget: recordStates.recordKey,
 	values: {
 		recordKey: sql`(select key from records where id = ${sql.placeholder('id')})`,
@@ -95,7 +95,7 @@ export async function writeRecords(
 	origin: ChangeOrigin = 'local',
 ): Promise<void> {
 	if (changes.length === 0) return;
-	const rows: RecordRow[] = [];
+	const rows: RecordInsert[] = [];
 	await visitInSlices(changes, ({ id, previous, state, stateJson, syncStatus }) => {
 		rows.push({
 			id,

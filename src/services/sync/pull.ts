@@ -57,7 +57,7 @@ export async function pullChanges(session: SyncSession, holdSeconds = 0): Promis
 		// Their failures surface where they are awaited.
 		nextPage = page.hasMore ? fetchPage(page.cursor) : null;
 		nextPage?.catch(noop);
-		// The request leaves only once the event loop has turned.
+		// The request is sent only in the next iteration of the event loop.
 		if (nextPage && page.rows.length >= MIN_OVERLAPPED_ROW_COUNT) await yieldToEventLoop();
 		const decodedPage = await decodePage(session, page);
 		await storing;
